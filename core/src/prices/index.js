@@ -1,0 +1,3 @@
+export * from './catalogue.js';
+export * from './reference.js';
+export * from './unitPrice.js';

@@ -1,0 +1,26 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import CrashGuard from './src/components/CrashGuard';
+import QuestionHost from './src/components/QuestionHost';
+import ToastHost from './src/components/ToastHost';
+import RootNavigator from './src/navigation/RootNavigator';
+import { FONT_FILES } from './src/theme/fonts';
+
+export default function App() {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  if (!fontsLoaded && !fontError) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <CrashGuard>
+          <RootNavigator />
+        </CrashGuard>
+        <QuestionHost />
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

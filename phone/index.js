@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+import './src/services/recording/task';
+import App from './App';
+
+registerRootComponent(App);

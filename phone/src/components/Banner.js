@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useGoBack from '../hooks/useGoBack';
+import text from '../i18n';
+import { COLUMN, CORNER, SPACE, themedStyles, useColors } from '../theme';
+import IconButton from './IconButton';
+import Row from './Row';
+import Stack from './Stack';
+import Words from './Words';
+
+/** The gradient head of a page that a visitor can open. */
+export default function Banner({ pill, title, message, emoji, back }) {
+  const styles = useStyles();
+  const goBack = useGoBack();
+  const focused = useIsFocused();
+  const { top } = useSafeAreaInsets();
+  return (
+    <LinearGradient
+      colors={useColors().banner}
+      start={[0, 0]}
+      end={[1, 1]}
+      style={[styles.banner, { paddingTop: top }]}
+    >
+      {focused && <StatusBar style="light" />}
+      <Stack gap="sm" style={[COLUMN, styles.body]}>
+        <Text aria-hidden allowFontScaling={false} style={styles.emoji}>
+          {emoji}
+        </Text>
+        <Row gap="none">
+          {back && (
+            <IconButton
+              icon="back"
+              tone="onPanel"
+              label={text.common.back}
+              onPress={goBack}
+              style={styles.back}
+            />
+          )}
+          <View style={styles.pill}>
+            <Words kind="tag" tone="highlight">
+              {pill}
+            </Words>
+          </View>
+        </Row>
+        <Words kind="title" tone="onPanel">
+          {title}
+        </Words>
+        {message ? <Words tone="onPanelQuiet">{message}</Words> : null}
+      </Stack>
+    </LinearGradient>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  banner: {
+    overflow: 'hidden',
+    borderBottomLeftRadius: CORNER.panel,
+    borderBottomRightRadius: CORNER.panel,
+  },
+  body: { paddingHorizontal: SPACE.xl, paddingTop: SPACE.xl, paddingBottom: SPACE.xxl },
+  emoji: { position: 'absolute', right: 0, bottom: -SPACE.xl, fontSize: 104, opacity: 0.12 },
+  back: { marginLeft: -SPACE.lg },
+  pill: {
+    flexShrink: 1,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: CORNER.round,
+    backgroundColor: colors.panelRaised,
+  },
+}));

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { BORDER, CORNER, SPACE, themedStyles } from '../theme';
+import Words from './Words';
+
+export default function Card({ title, style, children, ...rest }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, style]} {...rest}>
+      {title ? <Words kind="heading">{title}</Words> : null}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    gap: SPACE.md,
+    padding: SPACE.lg,
+    borderRadius: CORNER.card,
+    borderWidth: BORDER,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+}));

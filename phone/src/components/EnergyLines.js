@@ -1,0 +1,15 @@
+import text from '../i18n';
+import { pesos } from '../i18n/format';
+import FigureLine from './FigureLine';
+
+/** A plan's or a receipt's fuel and electricity, each with the figures it rests on and their sources. */
+export default function EnergyLines({ energy }) {
+  return energy.map((line, index) => (
+    <FigureLine
+      key={index}
+      name={text.costs.line(line)}
+      detail={`${text.costs.efficiency(line)}\n${text.costs.price(line)}`}
+      figure={line.cost == null ? text.common.notPriced : pesos(line.cost)}
+    />
+  ));
+}

@@ -1,0 +1,22 @@
+import topmost from '../hooks/topmost';
+import text from '../i18n';
+import { useQuestion } from '../stores/questions';
+import Button from './Button';
+import SheetFrame from './page/SheetFrame';
+import Words from './Words';
+
+const useIsTopmost = topmost();
+
+/** Shows the question that `ask` is waiting on. React Native's Alert does nothing on the web. */
+export default function QuestionHost() {
+  const { question } = useQuestion();
+  if (!useIsTopmost() || !question) return null;
+  const { title, message, yes, no = text.common.cancel, danger, answer } = question;
+  return (
+    <SheetFrame title={title} onClose={() => answer(false)}>
+      {message ? <Words>{message}</Words> : null}
+      <Button kind={danger ? 'danger' : 'main'} title={yes} onPress={() => answer(true)} />
+      <Button title={no} onPress={() => answer(false)} />
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,17 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../theme';
+
+export default function Row({ gap = 'sm', spread, wrap, style, ...rest }) {
+  return (
+    <View
+      style={[styles.row, { gap: SPACE[gap] }, spread && styles.spread, wrap && styles.wrap, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import useAction from '../hooks/useAction';
+import { CORNER, SPACE, themedStyles } from '../theme';
+import Stack from './Stack';
+import Touch from './Touch';
+import Words from './Words';
+
+/** The whole row is the switch, since a bare one is smaller than a thumb. */
+export default function ToggleRow({ label, detail, value, onChange, disabled }) {
+  const styles = useStyles();
+  const [change] = useAction(onChange);
+  return (
+    <Touch
+      role="switch"
+      label={label}
+      accessibilityHint={detail}
+      aria-checked={Boolean(value)}
+      disabled={disabled}
+      onPress={() => change(!value)}
+      style={styles.row}
+    >
+      <Stack grow gap="none">
+        <Words kind="strong">{label}</Words>
+        {detail ? (
+          <Words kind="small" tone="quiet">
+            {detail}
+          </Words>
+        ) : null}
+      </Stack>
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={styles.knob} />
+      </View>
+    </Touch>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: 10 },
+  track: { width: 48, padding: 3, borderRadius: CORNER.round, backgroundColor: colors.off },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.action },
+  knob: { width: 22, height: 22, borderRadius: CORNER.round, backgroundColor: colors.onPanel },
+}));

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useGoBack from '../../hooks/useGoBack';
+import text from '../../i18n';
+import { COLUMN, SPACE, themedStyles } from '../../theme';
+import IconButton from '../IconButton';
+import Row from '../Row';
+import Words from '../Words';
+
+export default function PageHeader({ title, mark, actions }) {
+  const styles = useStyles();
+  const goBack = useGoBack();
+  const isTab = useNavigation().getState()?.type === 'tab';
+  return (
+    <View style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
+      <Row style={[COLUMN, styles.row]}>
+        {!isTab && (
+          <IconButton icon="back" label={text.common.back} onPress={goBack} style={styles.back} />
+        )}
+        {mark}
+        <Words kind="title" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.title}>
+          {title}
+        </Words>
+        {actions}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  row: { minHeight: 56, paddingHorizontal: SPACE.lg },
+  back: { marginLeft: -SPACE.md, marginRight: -SPACE.sm },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,3 @@
+import Constants from 'expo-constants';
+
+export const APP_LINK_PREFIX = `${Constants.expoConfig.scheme[0]}://`;

@@ -1,0 +1,20 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { askToDiscard } from '../stores/questions';
+import useGoBack from './useGoBack';
+
+/** Asks before a form with unsaved changes is left. Returns the way to leave once it is saved. */
+export default function useLeaveGuard(changed) {
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const saved = useRef(false);
+
+  usePreventRemove(changed, async ({ data }) => {
+    if (saved.current || (await askToDiscard())) navigation.dispatch(data.action);
+  });
+
+  return function leave(go = goBack) {
+    saved.current = true;
+    go();
+  };
+}

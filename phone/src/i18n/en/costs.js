@@ -1,0 +1,41 @@
+import { day, number, pesos } from '../format';
+
+const units = { fuel: 'L', charge: 'kWh' };
+const kinds = { fuel: 'Fuel', charge: 'Electricity' };
+
+const effSources = {
+  dashboard: 'dashboard figure',
+  measured: 'measured, full to full',
+  shared: 'shared by other drivers',
+  typical: 'typical figure, not your vehicle’s',
+  typed: 'typed by you',
+};
+
+const priceBases = {
+  typed: () => 'typed by you',
+  logged: (date) => `your fill of ${day(date)}`,
+  common: (date) => `DOE common price, week of ${day(date)}`,
+  median: (date) => `median of DOE’s city prices, week of ${day(date)}`,
+  midrange: (date) => `middle of DOE’s range, week of ${day(date)}`,
+  vehicle: () => 'this vehicle’s price',
+  account: () => 'your electricity price',
+  typical: () => 'typical home rate, not a tariff',
+};
+
+export default {
+  units,
+  kinds,
+  effSources,
+  line: (line) =>
+    line.units == null
+      ? kinds[line.kind]
+      : `${kinds[line.kind]}, ${number(line.units, 2)} ${units[line.kind]}`,
+  efficiency: ({ kind, kmPerUnit, effSource }) =>
+    kmPerUnit
+      ? `${number(kmPerUnit, 1)} km/${units[kind]} · ${effSources[effSource]}`
+      : `No km/${units[kind]} figure yet`,
+  price: ({ kind, unitPrice, priceBasis, priceDate }) =>
+    unitPrice == null
+      ? 'No price yet'
+      : `${pesos(unitPrice)}/${units[kind]} · ${priceBases[priceBasis](priceDate)}`,
+};

@@ -1,0 +1,42 @@
+import account from './en/account';
+import common from './en/common';
+import costs from './en/costs';
+import drive from './en/drive';
+import home from './en/home';
+import logs from './en/logs';
+import map from './en/map';
+import mending from './en/mending';
+import plan from './en/plan';
+import prices from './en/prices';
+import profiles from './en/profiles';
+import receipt from './en/receipt';
+import reports from './en/reports';
+import settings from './en/settings';
+import sources from './en/sources';
+import sync from './en/sync';
+import tolls from './en/tolls';
+import trips from './en/trips';
+import vehicles from './en/vehicles';
+
+/** Every sentence that a screen shows, by subject. A function takes the values that it words. */
+export default {
+  account,
+  common,
+  costs,
+  drive,
+  home,
+  logs,
+  map,
+  mending,
+  plan,
+  prices,
+  profiles,
+  receipt,
+  reports,
+  settings,
+  sources,
+  sync,
+  tolls,
+  trips,
+  vehicles,
+};

@@ -1,0 +1,6 @@
+import Page from '../../components/Page';
+import text from '../../i18n';
+
+export default function HomeScreen() {
+  return <Page title={text.common.appName} />;
+}

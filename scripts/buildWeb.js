@@ -1,0 +1,26 @@
+import { execFileSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { join, resolve } from 'node:path';
+import { ROOT, whenStale } from './stamps.js';
+
+const PHONE = join(ROOT, 'phone');
+const WEB_DIR = resolve(process.env.WEB_DIR ?? join(PHONE, 'dist'));
+const INPUTS = [
+  ...['App.js', 'index.js', 'app.config.js', 'assets', 'public', 'src'].map(
+    (name) => `phone/${name}`,
+  ),
+  'core/src',
+  'data',
+  'scripts',
+  'package-lock.json',
+];
+
+await whenStale(join(WEB_DIR, '.stamp'), INPUTS, () => {
+  const expo = createRequire(join(PHONE, 'package.json')).resolve('expo/bin/cli');
+  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', WEB_DIR], {
+    cwd: PHONE,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    // Standard output stays free for `npm pack`, which prints the package's name there.
+    stdio: ['ignore', process.stderr, process.stderr],
+  });
+});
