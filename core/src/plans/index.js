@@ -1,1 +1,7 @@
-export {};
+export {
+  PLAN_LIMITS,
+  planCostSchema,
+  planFiguresForm,
+  planNameForm,
+  planSchema,
+} from './schemas.js';

@@ -1,0 +1,72 @@
+import Joi from 'joi';
+import { field, recordSchema, typedUnitPrice } from '../basics/fields.js';
+
+export const PLAN_LIMITS = { passengers: 8, name: 60, label: 300 };
+
+const MOST_KM_PER_UNIT = 200;
+
+const place = Joi.object({
+  lat: field.lat.required(),
+  lng: field.lng.required(),
+  label: Joi.string().allow('').max(PLAN_LIMITS.label),
+}).unknown();
+
+const tripFields = {
+  origin: place.required(),
+  stop: place.allow(null),
+  dest: place.required(),
+  roundTrip: Joi.boolean(),
+  passengers: Joi.number().integer().min(1).max(PLAN_LIMITS.passengers),
+};
+
+/** The part of a plan that a link may carry. */
+export const sharedTripSchema = Joi.object(tripFields).unknown().required();
+
+const typedRate = Joi.object({
+  kmPerUnit: Joi.number().positive(),
+  unitPrice: Joi.number().min(0),
+}).unknown();
+
+const roadsOfEachLeg = Joi.array()
+  .items(Joi.array().items(Joi.string().max(200)).max(40))
+  .max(3);
+
+export const planSchema = recordSchema({
+  ...tripFields,
+  name: Joi.string().allow('', null).max(PLAN_LIMITS.name),
+  vehicleId: field.id.allow(null),
+  pinned: Joi.boolean(),
+  shareToken: Joi.string().max(2000).allow(null),
+  lastTotal: field.pesos.allow(null),
+  typed: Joi.object({ fuel: typedRate, charge: typedRate }).unknown(),
+  choice: Joi.object({
+    tollRoads: roadsOfEachLeg.required(),
+    mainRoads: Joi.array().items(Joi.string().max(200)).max(40).required(),
+    distanceKm: Joi.number().min(0).required(),
+  })
+    .unknown()
+    .allow(null),
+});
+
+/** A plan's last cost. It has the plan's id but is a record apart, so a refresh cannot undo an edit. */
+export const planCostSchema = recordSchema({
+  subject: Joi.string().max(400).required(),
+  costedAt: field.datetime.required(),
+  distanceKm: Joi.number().min(0).required(),
+  fuelCost: field.pesos.allow(null).required(),
+  tollTotal: field.pesos.required(),
+  total: field.pesos.required(),
+  incomplete: Joi.boolean().required(),
+});
+
+export const planNameForm = Joi.object({
+  name: Joi.string().trim().allow('').max(PLAN_LIMITS.name).label('Name'),
+});
+
+const typedEfficiency = field.typedNumber.min(0.5).max(MOST_KM_PER_UNIT).label('Efficiency');
+
+/** Figures typed for one plan. Fuel is never free, but some chargers are. */
+export const planFiguresForm = Joi.object({
+  fuel: Joi.object({ kmPerUnit: typedEfficiency, unitPrice: typedUnitPrice.positive() }),
+  charge: Joi.object({ kmPerUnit: typedEfficiency, unitPrice: typedUnitPrice }),
+});
