@@ -5,3 +5,4 @@ export {
   planNameForm,
   planSchema,
 } from './schemas.js';
+export { pointsOfPolyline } from './shape.js';

@@ -1,1 +1,6 @@
-export default {};
+import { number } from '../format';
+
+export default {
+  credit: '© OpenStreetMap contributors',
+  scale: (metres) => (metres < 1000 ? `${metres} m` : `${number(metres / 1000)} km`),
+};

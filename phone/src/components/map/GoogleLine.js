@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+import { Polyline } from 'react-native-maps';
+import { useColors } from '../../theme';
+import { lookOf } from './lineLooks';
+
+/** More than a phone's map can show, and few enough to send to it at each step of a crop. */
+const MOST_POINTS = 2000;
+
+function unbrokenRuns(points) {
+  const stride = Math.ceil(points.length / MOST_POINTS);
+  const runs = [];
+  points.forEach((point, index) => {
+    const starts = index === 0 || point.resumed;
+    const ends = index === points.length - 1 || points[index + 1].resumed;
+    if (starts) runs.push([]);
+    if (starts || ends || index % stride === 0) {
+      runs.at(-1).push({ latitude: point.lat, longitude: point.lng });
+    }
+  });
+  return runs;
+}
+
+export default function GoogleLine({ line }) {
+  const colors = useColors();
+  const runs = useMemo(() => unbrokenRuns(line.points), [line.points]);
+  const { tone, width, layer, dashes } = lookOf(line);
+  return runs.map((coordinates, index) => (
+    <Polyline
+      key={index}
+      coordinates={coordinates}
+      strokeColor={colors[tone]}
+      strokeWidth={width}
+      lineDashPattern={dashes}
+      zIndex={layer}
+    />
+  ));
+}

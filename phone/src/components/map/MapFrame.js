@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import text from '../../i18n';
+import { CORNER, SPACE, themedStyles } from '../../theme';
+import Words from '../Words';
+import { LABEL_SIZE } from './drawing/labels';
+
+/** Routes and plazas come from OpenStreetMap whoever draws the ground, so every map credits it. */
+export default function MapFrame({ label, height, onLayout, children }) {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      onLayout={onLayout}
+      style={[styles.frame, { height }]}
+    >
+      {children}
+      <Words kind="small" tone="quiet" allowFontScaling={false} style={styles.credit}>
+        {text.map.credit}
+      </Words>
+      <View style={styles.edge} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { overflow: 'hidden', borderRadius: CORNER.tile, backgroundColor: colors.mapLand },
+  credit: { position: 'absolute', right: SPACE.sm, bottom: 2, fontSize: LABEL_SIZE },
+  edge: {
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
+    borderRadius: CORNER.tile,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));

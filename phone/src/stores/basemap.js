@@ -1,0 +1,3 @@
+const COAST_ONLY = { expressways: [], towns: [] };
+
+export const useBasemap = () => COAST_ONLY;
