@@ -1,1 +1,1 @@
-export {};
+export { assembleTolls, plazaIdOf, TOLLS_VERSION } from './tables.js';

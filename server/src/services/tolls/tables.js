@@ -1,0 +1,15 @@
+import { readFileSync } from 'node:fs';
+import { assembleTolls } from '#core';
+
+const FILES = ['systems', 'plazas', 'fares', 'sources'];
+
+const readTable = (name) =>
+  JSON.parse(readFileSync(new URL(`../../../../data/tolls/${name}.json`, import.meta.url), 'utf8'));
+
+let tables;
+
+/** The body of `GET /tolls` without lines. */
+export function loadTollTables() {
+  tables ??= assembleTolls(Object.fromEntries(FILES.map((name) => [name, readTable(name)])));
+  return tables;
+}
