@@ -1,1 +1,2 @@
-export {};
+export { acceptFixes } from './accept.js';
+export { cumulativeKm, trackDistanceKm } from './distance.js';

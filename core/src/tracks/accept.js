@@ -1,0 +1,103 @@
+import { metresBetween } from '../basics/geo.js';
+import { SHORTEST_STEP_M } from './distance.js';
+import { canReach, isUsableFix } from './plausible.js';
+import { mostShiftM, samePlace, settledTip } from './settle.js';
+
+const KEEP_AFTER_MS = 5000;
+const JUMP_BELIEVED_AFTER_MS = 15_000;
+
+const pointOf = ({ lat, lng, t }) => ({ lat, lng, t });
+const resuming = (fix) => ({ ...pointOf(fix), resumed: true });
+const spansBreak = (breaks, from, to) => breaks.some((t) => from.t < t && t <= to.t);
+
+/** How many points come no later than `t`. */
+function countUpTo(points, t) {
+  let low = 0;
+  let high = points.length;
+  if (high === 0 || points[high - 1].t <= t) return high;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (points[middle].t <= t) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** A late fix is news only if the track cannot have seen it and thinned it out. */
+function isNews(points, fix) {
+  const count = countUpTo(points, fix.t);
+  if (count === points.length) return true;
+  const [before, after] = [points[count - 1], points[count]];
+  if (!before) return canReach(fix, after);
+  if (fix.t === before.t) return false;
+  if (!canReach(before, fix)) return false;
+  if (fix.t - before.t >= KEEP_AFTER_MS) return true;
+  const held = count > 1 && samePlace(points[count - 2], before);
+  return !held && metresBetween(before, fix) >= SHORTEST_STEP_M + mostShiftM(fix);
+}
+
+/**
+ * A fix that no car could reach is dropped, unless the track is the one in doubt: it rests on a
+ * single point, or nothing has agreed with it for a while. Then it goes on across a break.
+ */
+function takeJump(points, fix, breaks) {
+  const tip = points.at(-1);
+  const before = points.at(-2);
+  if (tip.resumed && before && canReach(before, fix)) {
+    points.pop();
+    const paused = canReach(before, tip) || spansBreak(breaks, before, tip);
+    points.push(paused ? resuming(fix) : pointOf(fix));
+  } else if (!before || fix.t - tip.t > JUMP_BELIEVED_AFTER_MS) {
+    points.push(resuming(fix));
+  }
+}
+
+/** A phone's first fix can be the place where it was last used. */
+function dropStrayStart(points) {
+  if (points.length === 3 && points[1].resumed && !canReach(points[0], points[1])) {
+    points.splice(0, 2, pointOf(points[1]));
+  }
+}
+
+function append(points, fix, breaks) {
+  const tip = points[points.length - 1];
+  if (!tip) points.push(pointOf(fix));
+  else if (fix.t === tip.t) return;
+  else if (spansBreak(breaks, tip, fix)) points.push(resuming(fix));
+  else if (!canReach(tip, fix)) takeJump(points, fix, breaks);
+  else if (fix.t - tip.t >= KEEP_AFTER_MS || metresBetween(tip, fix) >= SHORTEST_STEP_M) {
+    const settled = settledTip(points, fix);
+    // Holding a point back must not turn the step after it into a jump.
+    if (canReach(settled, fix)) points[points.length - 1] = settled;
+    points.push(pointOf(fix));
+    dropStrayStart(points);
+  }
+}
+
+/**
+ * Adds raw fixes to `points` in place, and returns how many leading points stayed as they were.
+ * `resumedAt` holds the times at which recording went on after a pause.
+ */
+export function extendTrack(points, fixes, resumedAt = []) {
+  const news = fixes.filter((fix) => isUsableFix(fix) && isNews(points, fix));
+  if (news.length === 0) return points.length;
+  const [start] = points;
+  const earliest = news.reduce((least, { t }) => Math.min(least, t), Infinity);
+  const kept = countUpTo(points, earliest);
+  const later = points.splice(kept);
+  const otherBreaks = later.filter((point, index) => {
+    const before = later[index - 1] ?? points.at(-1);
+    return point.resumed && before && !spansBreak(resumedAt, before, point);
+  });
+  const breaks = resumedAt.concat(otherBreaks.map(({ t }) => t));
+  for (const fix of later.concat(news).sort((a, b) => a.t - b.t)) append(points, fix, breaks);
+  return points[0] === start ? Math.max(0, kept - 1) : 0;
+}
+
+/** The track after these raw fixes, which may come in any order or twice over. */
+export function acceptFixes(points, fixes) {
+  const track = points.slice();
+  const resumedAt = fixes.filter(({ resumed }) => resumed).map(({ t }) => t);
+  extendTrack(track, fixes, resumedAt);
+  return track;
+}

@@ -1,0 +1,24 @@
+import { metresBetween } from '../basics/geo.js';
+
+const FASTEST_M_PER_S = 70;
+const WORST_ACCURACY_M = 50;
+
+/** A receiver with no position reports 0,0. */
+export const isPosition = ({ lat, lng }) =>
+  Number.isFinite(lat) &&
+  Number.isFinite(lng) &&
+  Math.abs(lat) <= 90 &&
+  Math.abs(lng) <= 180 &&
+  (lat !== 0 || lng !== 0);
+
+/** iOS marks an invalid fix by a negative accuracy. A file's points have none, and pass. */
+export const isUsableFix = (fix) =>
+  isPosition(fix) &&
+  Number.isFinite(fix.t) &&
+  !(fix.accuracy > WORST_ACCURACY_M || fix.accuracy < 0);
+
+/** Whether a car could cover this much in this time, allowing for one fix's error. */
+export const isDrivable = (metres, ms) =>
+  metres <= WORST_ACCURACY_M + (FASTEST_M_PER_S * ms) / 1000;
+
+export const canReach = (from, to) => isDrivable(metresBetween(from, to), to.t - from.t);
