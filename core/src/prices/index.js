@@ -1,3 +1,5 @@
 export * from './catalogue.js';
-export * from './reference.js';
+export * from './publications.js';
+export { referencePrice } from './reference.js';
+export * from './trend.js';
 export * from './unitPrice.js';

@@ -1,1 +1,4 @@
-export {};
+export * from './csv.js';
+export * from './digest.js';
+export * from './summary.js';
+export * from './usage.js';
