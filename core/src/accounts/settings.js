@@ -1,0 +1,36 @@
+import Joi from 'joi';
+import { field, recordSchema } from '../basics/fields.js';
+
+export const CONSENTS = ['analyticsOn', 'contributeOn'];
+
+export const DEFAULT_SETTINGS = {
+  region: null,
+  analyticsOn: false,
+  contributeOn: false,
+  digestOn: false,
+  elecPricePerKwh: null,
+  defaultVehicleId: null,
+};
+
+const VALUES = {
+  region: Joi.string().max(40).allow(null),
+  analyticsOn: Joi.boolean(),
+  contributeOn: Joi.boolean(),
+  digestOn: Joi.boolean(),
+  elecPricePerKwh: Joi.number().min(0).max(1000).allow(null),
+  defaultVehicleId: field.id.allow(null),
+};
+
+/** Each setting is a record of its own, named by its id, so changing one never brings back another. */
+export const settingSchema = recordSchema({
+  value: Joi.any()
+    .required()
+    .when('id', { switch: Object.entries(VALUES).map(([is, then]) => ({ is, then })) }),
+});
+
+export const settingsOf = (records) => ({
+  ...DEFAULT_SETTINGS,
+  ...Object.fromEntries(
+    records.filter(({ deletedAt }) => !deletedAt).map(({ id, value }) => [id, value]),
+  ),
+});

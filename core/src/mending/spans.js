@@ -1,0 +1,40 @@
+/** A span is `{ from, to }` in epoch ms, both ends included. */
+export const spanOf = ({ startAt, endAt }) => ({
+  from: Date.parse(startAt),
+  to: Date.parse(endAt),
+});
+
+export const hasEnded = ({ status, endAt }) =>
+  status !== 'recording' && status !== 'paused' && !Number.isNaN(Date.parse(endAt));
+
+export const contains = (outer, inner) => outer.from <= inner.from && inner.to <= outer.to;
+
+/** Spans that only touch do not overlap. */
+export const overlaps = (a, b) => a.from < b.to && b.from < a.to;
+
+export const commonSpan = (a, b) => ({ from: Math.max(a.from, b.from), to: Math.min(a.to, b.to) });
+
+function countWhile(points, isEarly) {
+  let low = 0;
+  let high = points.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (isEarly(points[middle].t)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The indexes of the first and last point in a span. With no point there, `last` is the smaller. */
+export const indexesWithin = (points, { from, to }) => ({
+  first: countWhile(points, (t) => t < from),
+  last: countWhile(points, (t) => t <= to) - 1,
+});
+
+export function indexNearest(points, time) {
+  const next = Math.min(
+    countWhile(points, (t) => t < time),
+    points.length - 1,
+  );
+  return next > 0 && time - points[next - 1].t < points[next].t - time ? next - 1 : next;
+}

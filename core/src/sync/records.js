@@ -1,0 +1,72 @@
+import Joi from 'joi';
+import { settingSchema } from '../accounts/settings.js';
+import { field, recordSchema } from '../basics/fields.js';
+import { driveSchema } from '../drives/schemas.js';
+import { logSchema, vehicleSchema } from '../efficiency/schemas.js';
+import { planCostSchema, planSchema } from '../plans/schemas.js';
+import { unpackDrive } from './packing.js';
+
+export const MOST_CHANGES = 5000;
+export const LOST_VERSION_DAYS = 30;
+
+/** About half a million points, kept and trimmed together. */
+const LONGEST_PACKED_TRACKS = 3_000_000;
+const LARGEST_SUMMARY = 500_000;
+
+const packedTrack = Joi.string().allow('');
+const packedTracksSchema = Joi.object({
+  points: packedTrack,
+  spareTracks: Joi.object().pattern(Joi.string(), packedTrack),
+}).label('packedTracks');
+
+const deletionSchema = recordSchema({
+  deletedAt: field.datetime.required(),
+  replacedBy: Joi.array().items(field.id),
+});
+
+const SCHEMAS = new Map([
+  ['setting', settingSchema],
+  ['vehicle', vehicleSchema],
+  ['log', logSchema],
+  ['plan', planSchema],
+  ['planCost', planCostSchema],
+  ['drive', driveSchema],
+  // Only the server makes these. A device can delete one.
+  ['lost', deletionSchema],
+]);
+
+const STRICTLY = { convert: false, errors: { wrap: { label: false } } };
+
+const problemBy = (schema, value) => schema.validate(value, STRICTLY).error?.message;
+
+function sizeProblem({ points: _points, spareTracks: _spare, packedTracks = {}, ...summary }) {
+  if (JSON.stringify(packedTracks).length > LONGEST_PACKED_TRACKS)
+    return 'Its track is too long to keep';
+  return JSON.stringify(summary).length > LARGEST_SUMMARY
+    ? `A record can be at most ${LARGEST_SUMMARY / 1000} kB`
+    : undefined;
+}
+
+/** Why a record cannot be stored, if it cannot. The device and the server both ask. */
+export function recordProblem({ type, record }) {
+  if (!SCHEMAS.has(type)) return `type must be one of ${[...SCHEMAS.keys()].join(', ')}`;
+  const schema = record.deletedAt ? deletionSchema : SCHEMAS.get(type);
+  try {
+    return (
+      sizeProblem(record) ??
+      problemBy(packedTracksSchema, record.packedTracks) ??
+      problemBy(schema, unpackDrive(record))
+    );
+  } catch (error) {
+    return error.message;
+  }
+}
+
+export const keyOf = ({ type, record }) => `${type}/${record.id}`;
+
+/** What stays of a deleted record. `replacedBy` names the records that took over its content. */
+export const deletionOf = ({ id }, replacedBy) => ({
+  id,
+  deletedAt: new Date().toISOString(),
+  ...(replacedBy && { replacedBy }),
+});

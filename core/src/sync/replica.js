@@ -1,0 +1,171 @@
+import { groupBy } from '../basics/lists.js';
+import { startedWithin } from '../basics/periods.js';
+import { Refusal } from '../basics/refusal.js';
+import { packDrive, unpackDrive } from './packing.js';
+import { keyOf, recordProblem } from './records.js';
+import { REVISIONS_KEPT } from './ruling.js';
+import { openShelves } from './shelves.js';
+
+/** An edit is later than the version that it edited, however slow this device's clock is. */
+const stampAfter = (record, now) =>
+  new Date(Math.max(now, record ? Date.parse(record.updatedAt) + 1 : 0)).toISOString();
+
+/** A queued record keeps its newest, whose answers may be lost, and its oldest, which the server knows. */
+const worthNaming = (revisions, queued) =>
+  revisions.filter(
+    (_, index) => index < REVISIONS_KEPT || (queued && index >= revisions.length - REVISIONS_KEPT),
+  );
+
+/** Groups that share a record become one, since the later was made on top of the earlier. */
+function enqueue(queue, keys, group) {
+  const earlier = new Set(keys.map((key) => queue[key]?.group).filter(Boolean));
+  const next = { ...queue };
+  const fellows = earlier.size
+    ? Object.keys(queue).filter((key) => earlier.has(queue[key].group))
+    : [];
+  for (const key of [...fellows, ...keys]) next[key] = { group: group ?? queue[key]?.group };
+  return next;
+}
+
+/**
+ * One account's records on one device, with the queue of those that the server has yet to take.
+ * `onChange` hears of each write once it is stored, as `{ changes, queue }`.
+ */
+export async function openReplica({ storage, userId, newId, now = Date.now, onChange = () => {} }) {
+  const shelves = await openShelves(storage, userId);
+  const newRevision = () => newId().slice(-12);
+  let closed = false;
+
+  /** Once closed it writes nothing back after a wipe, and sends nothing under another's token. */
+  const whileOpen = (job) =>
+    storage.exclusive(() => {
+      if (closed) throw new Refusal('signed_out', 'Sign in to continue.');
+      return job();
+    });
+
+  const update = (plan) =>
+    whileOpen(async () => {
+      const state = await shelves.state();
+      const { changes = [], ...next } = await plan(state);
+      await shelves.write(changes, { ...state, ...next });
+      onChange({ changes, queue: next.queue });
+      return changes.map(({ record }) => record);
+    });
+
+  /** Stores all or none of `{ type, record }`. With `together`, the server and other devices do too. */
+  const save = (edits, { together = false } = {}) =>
+    update(async ({ queue }) => {
+      const keys = edits.map(keyOf);
+      const before = await shelves.entries(keys);
+      const changes = edits.map(({ type, record: { syncState: _derived, ...record } }, index) => ({
+        type,
+        record: { ...packDrive(record), updatedAt: stampAfter(before[index]?.record, now()) },
+        revisions: [
+          newRevision(),
+          ...worthNaming(before[index]?.revisions ?? [], queue[keys[index]]),
+        ],
+        group: before[index]?.group,
+      }));
+      const problem = changes.map(recordProblem).find(Boolean);
+      if (problem) throw new Refusal('invalid_record', `This could not be saved: ${problem}.`);
+      const revives = (entry, index) =>
+        entry?.record.replacedBy && (!together || edits[index].record.replacedBy);
+      if (before.some(revives)) {
+        throw new Refusal(
+          'replaced',
+          'This drive has since been merged or cut. Open it again from Trips.',
+        );
+      }
+      return { changes, queue: enqueue(queue, keys, together ? newRevision() : undefined) };
+    });
+
+  /** The next changes to send, in whole groups: about `most` of them, or `mostTrack` characters of track. */
+  const outgoing = (most, mostTrack) =>
+    whileOpen(async () => {
+      const { queue, cursor } = await shelves.state();
+      const waiting = Object.keys(queue).filter((key) => !queue[key].error);
+      const units = [];
+      let [count, track] = [0, 0];
+      for (const keys of groupBy(waiting, (key) => queue[key].group ?? key).values()) {
+        if (count >= most || track >= mostTrack) break;
+        const unit = await shelves.withTracks(keys);
+        units.push(unit.map((change) => ({ ...change, group: queue[keys[0]].group })));
+        count += unit.length;
+        track += JSON.stringify(unit.map(({ record }) => record.packedTracks)).length;
+      }
+      return { cursor, units, last: count === waiting.length };
+    });
+
+  /** A change with no result stays queued, and so does one that was edited again on its way. */
+  async function answered(queue, sent, results) {
+    const resultOf = new Map(results.map((result) => [`${result.type}/${result.id}`, result]));
+    const current = await shelves.entries(sent.map(keyOf));
+    const next = { ...queue };
+    sent.forEach((change, index) => {
+      const key = keyOf(change);
+      const result = resultOf.get(key);
+      if (!result || current[index].revisions[0] !== change.revisions[0]) return;
+      if (result.status === 'refused') next[key] = { ...next[key], error: result.error.message };
+      else delete next[key];
+    });
+    // A group that was refused and has been edited since goes again whole.
+    const waiting = Object.keys(next).filter((key) => next[key].group && !next[key].error);
+    return enqueue(next, waiting);
+  }
+
+  /** The server has lost writes that it once took, so everything here is offered again. */
+  async function requeued(queue) {
+    const all = await shelves.entries(await shelves.allKeys());
+    const loose = all.filter(({ group }) => !group).map(keyOf);
+    const groups = groupBy(
+      all.filter(({ group }) => group),
+      ({ group }) => group,
+    );
+    const mine = loose.filter((key) => !key.startsWith('lost/'));
+    return [...groups].reduce(
+      (next, [group, entries]) => enqueue(next, entries.map(keyOf), group),
+      enqueue(queue, mine),
+    );
+  }
+
+  /**
+   * Takes in the answer to `sent`. What touches a queued record is passed over with its whole group:
+   * the server sends it again once it has ruled on that record.
+   */
+  const receive = (sent, { cursor, results, changes, restarted }) =>
+    update(async (state) => {
+      const left = await answered(state.queue, sent, results);
+      const queue = restarted ? await requeued(left) : left;
+      const held = new Set(
+        changes.filter((change) => queue[keyOf(change)]).map((change) => change.group ?? change),
+      );
+      const arrived = changes
+        .filter((change) => !held.has(change.group ?? change))
+        .map((change) => ({ ...change, record: packDrive(change.record) }));
+      return { changes: arrived, queue, cursor };
+    });
+
+  const recordsOf = (entries) => entries.map(({ record }) => record);
+
+  return {
+    save,
+    outgoing,
+    receive,
+    retryRefused: () => update(({ queue }) => ({ queue: enqueue(queue, Object.keys(queue)) })),
+    queue: async () => (await shelves.state()).queue,
+    entries: shelves.entries,
+    /** Every record of a type other than drive, deleted ones too. */
+    records: async (type) => recordsOf(await shelves.ofType(type)),
+    /** The drives that started in a period, without their tracks. */
+    driveSummaries: async (period) =>
+      recordsOf(await shelves.drivesAround(period)).filter(
+        (drive) => !drive.deletedAt && startedWithin(drive, period),
+      ),
+    async drive(id) {
+      const [entry] = await shelves.withTracks([`drive/${id}`]);
+      return entry ? unpackDrive(entry.record) : null;
+    },
+    /** Resolves once no write is under way, and refuses any later one. */
+    close: () => storage.exclusive(() => void (closed = true)),
+  };
+}

@@ -1,0 +1,1 @@
+export default { dialect: 'postgresql', schema: './src/models/tables.js', out: './migrations' };

@@ -1,0 +1,53 @@
+import { join, resolve } from 'node:path';
+import Joi from 'joi';
+import { Refusal } from '#core';
+
+export const PROJECT_DIR = join(import.meta.dirname, '../..');
+
+const text = Joi.string().trim().empty('');
+const whole = Joi.number().integer().empty('');
+const list = text.custom((items) => items.split(/[\s,]+/).filter(Boolean)).default([]);
+
+const SETTINGS = Joi.object({
+  NODE_ENV: text,
+  PORT: whole.port().default(3000),
+  HOST: text.default('127.0.0.1'),
+  PUBLIC_URL: text.uri({ scheme: ['http', 'https'] }).custom((url) => new URL(url).origin),
+  DATA_DIR: text.default('.data'),
+  DATABASE_URL: text,
+  WEB_DIR: text.default(join(PROJECT_DIR, 'phone/dist')),
+  ROAD_MAP: text,
+  SMTP_URL: text.pattern(/^smtps?:\/\//).message('SMTP_URL must begin with smtp:// or smtps://'),
+  MAIL_FROM: text,
+  GOOGLE_CLIENT_IDS: list,
+  GOOGLE_CERTS_URL: text.uri(),
+  REQUESTS_PER_MINUTE: whole.min(1).default(600),
+  TRUST_PROXY: whole.min(0).default(0),
+  LOG_LEVEL: text.valid('silent', 'error', 'warn', 'info', 'debug').default('info'),
+}).unknown();
+
+/** The server's settings, from environment variables. */
+export function readConfig(env = process.env) {
+  const { value: set, error } = SETTINGS.validate(
+    { ...env },
+    { errors: { wrap: { label: false } } },
+  );
+  if (error) throw new Refusal('bad_setting', `${error.message}.`);
+  return {
+    production: set.NODE_ENV === 'production',
+    port: set.PORT,
+    host: set.HOST,
+    publicUrl: set.PUBLIC_URL,
+    dataDir: resolve(set.DATA_DIR),
+    databaseUrl: set.DATABASE_URL,
+    webDir: resolve(set.WEB_DIR),
+    roadMap: set.ROAD_MAP,
+    smtpUrl: set.SMTP_URL,
+    mailFrom: set.MAIL_FROM,
+    googleClientIds: set.GOOGLE_CLIENT_IDS,
+    googleCertsUrl: set.GOOGLE_CERTS_URL,
+    requestsPerMinute: set.REQUESTS_PER_MINUTE,
+    trustedProxies: set.TRUST_PROXY,
+    logLevel: set.LOG_LEVEL,
+  };
+}

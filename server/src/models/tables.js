@@ -1,0 +1,90 @@
+import {
+  bigint,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+const moment = (name) => timestamp(name, { withTimezone: true }).notNull();
+const sequence = (name) => bigint(name, { mode: 'number' }).notNull();
+
+export const users = pgTable('users', {
+  id: uuid('id').primaryKey().defaultRandom(),
+  email: text('email').notNull().unique(),
+  passwordHash: text('password_hash'),
+  createdAt: moment('created_at').defaultNow(),
+});
+
+/** Deleting a user deletes every row that names them. */
+const owner = () =>
+  uuid('user_id')
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+export const sessions = pgTable(
+  'sessions',
+  { tokenHash: text('token_hash').primaryKey(), userId: owner(), expiresAt: moment('expires_at') },
+  (table) => [index('sessions_by_user').on(table.userId)],
+);
+
+export const signInLinks = pgTable('sign_in_links', {
+  tokenHash: text('token_hash').primaryKey(),
+  email: text('email').notNull(),
+  expiresAt: moment('expires_at'),
+});
+
+/** In the database, so that every server process counts against the same limits. */
+export const attempts = pgTable('attempts', {
+  keyHash: text('key_hash').primaryKey(),
+  count: integer('count').notNull(),
+  resetsAt: moment('resets_at'),
+});
+
+/** A hash of a random id is all that stays of an account. It tells its other devices to wipe theirs. */
+export const deletedAccounts = pgTable('deleted_accounts', {
+  idHash: text('id_hash').primaryKey(),
+});
+
+/** Rows of one `bond` were changed together. They share a `seq`, so no page holds only some of them. */
+export const records = pgTable(
+  'records',
+  {
+    userId: owner(),
+    key: text('key').notNull(),
+    type: text('type').notNull(),
+    // jsonb would refuse the NUL character, which a note can hold.
+    body: text('body').notNull(),
+    revisions: text('revisions').array().notNull(),
+    bond: text('bond'),
+    seq: sequence('seq'),
+    storedAt: moment('stored_at').defaultNow(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.key] }),
+    index('records_by_seq').on(table.userId, table.seq),
+    index('records_by_bond').on(table.userId, table.bond),
+    index('records_by_type').on(table.type, table.userId),
+  ],
+);
+
+/** One for each write. A cursor names one, so a cursor from before a restore is known as such. */
+export const syncMarks = pgTable(
+  'sync_marks',
+  {
+    userId: owner(),
+    seq: sequence('seq'),
+    nonce: uuid('nonce').notNull().unique().defaultRandom(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.seq] })],
+);
+
+export const usageCounts = pgTable(
+  'usage_counts',
+  { day: date('day').notNull(), event: text('event').notNull(), count: sequence('count') },
+  (table) => [primaryKey({ columns: [table.day, table.event] })],
+);

@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export default function mapsRouter() {
+  return Router();
+}

@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export default function profilesRouter() {
+  return Router();
+}

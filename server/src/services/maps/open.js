@@ -1,0 +1,3 @@
+export async function openMaps() {
+  return { async close() {} };
+}

@@ -1,0 +1,5 @@
+import { hash, randomBytes } from 'node:crypto';
+
+export const newSecret = () => randomBytes(32).toString('hex');
+
+export const digest = (text) => hash('sha256', text, 'base64url');

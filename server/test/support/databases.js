@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import pg from 'pg';
+import { PROJECT_DIR } from '../../src/config.js';
+
+const { TEST_DATABASE_URL } = process.env;
+const BLANK = join(PROJECT_DIR, 'node_modules/.cache/blank-database');
+
+export const ON_POSTGRES = Boolean(TEST_DATABASE_URL);
+
+export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'fueltoll-'));
+
+export const removeFolder = (folder) => rmSync(folder, { recursive: true, force: true });
+
+/** PGlite takes seconds to make a database, so tests copy one that is made once. */
+async function blankDatabase() {
+  if (existsSync(BLANK)) return BLANK;
+  const { PGlite } = await import('@electric-sql/pglite');
+  mkdirSync(dirname(BLANK), { recursive: true });
+  const draft = mkdtempSync(`${BLANK}-`);
+  await (await PGlite.create(draft)).close();
+  if (existsSync(BLANK)) removeFolder(draft);
+  else renameSync(draft, BLANK);
+  return BLANK;
+}
+
+async function administer(statement) {
+  const client = new pg.Client(TEST_DATABASE_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/**
+ * The settings of a new database, on PostgreSQL where TEST_DATABASE_URL is set and else embedded.
+ * Given `original`, which no server may have open, it is a copy of that one.
+ */
+export async function createDatabase(original) {
+  const DATA_DIR = scratchFolder();
+  if (!ON_POSTGRES) {
+    const source = original ? join(original.env.DATA_DIR, 'database') : await blankDatabase();
+    cpSync(source, join(DATA_DIR, 'database'), { recursive: true });
+    return { env: { DATA_DIR }, drop: async () => removeFolder(DATA_DIR) };
+  }
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await administer(`create database ${name} template ${original?.name ?? 'template0'}`);
+  return {
+    name,
+    env: { DATA_DIR, DATABASE_URL: new URL(`/${name}`, TEST_DATABASE_URL).href },
+    drop: () => administer(`drop database ${name} with (force)`).then(() => removeFolder(DATA_DIR)),
+  };
+}
