@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
 import { ROOT, whenStale } from './stamps.js';
@@ -15,7 +16,19 @@ const INPUTS = [
   'package-lock.json',
 ];
 
-await whenStale(join(WEB_DIR, '.stamp'), INPUTS, () => {
+/** Tells the service worker what this build is made of. */
+function listFilesForOffline(stamp) {
+  const worker = join(WEB_DIR, 'offline.js');
+  const files = readdirSync(WEB_DIR, { recursive: true })
+    .filter((file) => /\.(js|ttf|png|webmanifest)$/.test(file) && file !== 'offline.js')
+    .map((file) => `/${file}`);
+  writeFileSync(
+    worker,
+    `self.BUILD = ${JSON.stringify({ stamp, files })};\n${readFileSync(worker)}`,
+  );
+}
+
+await whenStale(join(WEB_DIR, '.stamp'), INPUTS, (stamp) => {
   const expo = createRequire(join(PHONE, 'package.json')).resolve('expo/bin/cli');
   execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', WEB_DIR], {
     cwd: PHONE,
@@ -23,4 +36,5 @@ await whenStale(join(WEB_DIR, '.stamp'), INPUTS, () => {
     // Standard output stays free for `npm pack`, which prints the package's name there.
     stdio: ['ignore', process.stderr, process.stderr],
   });
+  listFilesForOffline(stamp);
 });

@@ -1,9 +1,6 @@
 import { Component } from 'react';
-import { StyleSheet, View } from 'react-native';
 import text from '../i18n';
-import { COLUMN, SPACE } from '../theme';
-import Button from './Button';
-import EmptyState from './EmptyState';
+import FullStop from './FullStop';
 
 /** Keeps a fault in one screen from closing the app, and a recording with it. */
 export default class CrashGuard extends Component {
@@ -15,20 +12,6 @@ export default class CrashGuard extends Component {
 
   render() {
     if (!this.state.crashed) return this.props.children;
-    return (
-      <View style={[COLUMN, styles.page]}>
-        <EmptyState emoji="🚧" {...text.common.crash}>
-          <Button
-            kind="main"
-            title={text.common.retry}
-            onPress={() => this.setState({ crashed: false })}
-          />
-        </EmptyState>
-      </View>
-    );
+    return <FullStop {...text.common.crash} onRetry={() => this.setState({ crashed: false })} />;
   }
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1, justifyContent: 'center', padding: SPACE.lg },
-});

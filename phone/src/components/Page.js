@@ -7,7 +7,7 @@ import Stack from './Stack';
 export default function Page({ banner, scroll, children, ...frame }) {
   return (
     <PageFrame {...frame}>
-      <ScrollView keyboardShouldPersistTaps="handled" {...scroll}>
+      <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} {...scroll}>
         {banner}
         <Stack style={[COLUMN, styles.body]}>{children}</Stack>
       </ScrollView>

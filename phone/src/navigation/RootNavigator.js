@@ -8,6 +8,7 @@ import { linkingFrom } from './linking';
 import { navigationRef } from './navigate';
 import { SCREENS, WATCHERS } from './subjects';
 import TabNavigator from './TabNavigator';
+import Unreadable from './Unreadable';
 
 const Root = createNativeStackNavigator();
 const DOCUMENT_TITLE = { formatter: () => text.common.appName };
@@ -37,6 +38,7 @@ export default function RootNavigator() {
   }, []);
 
   if (status === 'restoring') return null;
+  if (status === 'unreadable') return <Unreadable />;
   return (
     <NavigationContainer
       ref={navigationRef}

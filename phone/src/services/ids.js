@@ -1,1 +1,5 @@
-export { randomUUID as newId } from 'expo-crypto';
+import { getRandomBytes } from 'expo-crypto';
+
+/** Not randomUUID, which a browser withholds from a page served over plain HTTP. */
+export const newId = () =>
+  Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');

@@ -28,7 +28,7 @@ jest.mock('expo-constants', () => ({
 }));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
-  randomUUID: () => require('node:crypto').randomUUID(),
+  getRandomBytes: (count) => require('node:crypto').randomBytes(count),
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-localization', () => ({

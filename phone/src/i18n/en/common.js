@@ -9,6 +9,7 @@ export default {
   delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
+  openInApp: 'Open in the phone app',
   retry: 'Try again',
   save: 'Save',
   undo: 'Undo',

@@ -1,1 +1,70 @@
-export default {};
+import { REGIONS } from '@fueltoll/core';
+import { count, day, pesos } from '../format';
+
+const regionName = (region) => REGIONS.find(({ id }) => id === region)?.name ?? region;
+
+function range({ low, high }) {
+  if (low == null) return high == null ? 'No range published' : `Up to ${pesos(high)}`;
+  return high == null ? `From ${pesos(low)}` : `${pesos(low)} to ${pesos(high)}`;
+}
+
+const BASES = {
+  common: 'Common price',
+  median: 'Median of the cities’ common prices',
+  midrange: 'Middle of the range',
+};
+
+export default {
+  title: 'Fuel prices',
+  priceRegion: 'Price region',
+  region: 'Region',
+  grade: 'Grade',
+  city: 'City',
+  allCities: 'All cities',
+  references: 'Department of Energy observations: references, not station quotes.',
+  regionName,
+  latest: ({ grade, city, region }) => `${grade} · ${city || regionName(region)}`,
+  perLitre: (price) => `${pesos(price)}/L`,
+  latestDetail: (week, city) =>
+    `${BASES[city && week.priceBasis === 'median' ? 'common' : week.priceBasis]}, week of ${day(week.date)}. ${range(week)}.`,
+  setRegion: 'Set my region',
+  myRegion: 'My region',
+  regionSet: (region) => `Costs now use prices for ${regionName(region)}.`,
+  trend: 'Weekly trend',
+  trendNote: 'A week shows its common price or, with none, the middle of its range.',
+  gaps: {
+    title: 'Gaps in coverage',
+    oneWeek: 'Only one week has figures here, so there is no trend to draw.',
+    message: (missing, weeks) =>
+      `There is no figure for ${missing} of these ${count(weeks, 'week')}. The chart leaves them empty.`,
+  },
+  stale: {
+    title: 'These prices are out of date',
+    message: (date) =>
+      `The newest are for the week of ${day(date)}. Log a fill or type a price for a closer cost.`,
+  },
+  offline: {
+    title: 'Offline',
+    failed: 'Prices could not be refreshed',
+    message: (fetchedAt) =>
+      fetchedAt
+        ? `Showing the prices saved on ${day(fetchedAt)}.`
+        : 'Showing the prices that came with the app.',
+  },
+  empty: {
+    title: 'No observations here',
+    message:
+      'There are no figures for this grade in this region. Try another grade, or type your own price on a plan.',
+  },
+  observations: 'Observations',
+  place: ({ city, region }) => city ?? `All of ${regionName(region)}`,
+  rowDetail: (row) => `Week of ${day(row.date)} · ${range(row)}`,
+  common: ({ common }) => (common == null ? '' : `${pesos(common)} common`),
+  prompt: {
+    title: 'Where do you buy fuel?',
+    hint: 'Choose a region, and fuel is priced from the Department of Energy’s weekly figures.',
+    link: (region) => (region ? `Fuel prices in ${regionName(region)}` : 'Fuel prices'),
+    stale: (date) => `This price is from ${day(date)}, so the pump may differ.`,
+    none: 'There is no figure for this grade here. Type a price, or choose another region.',
+  },
+};

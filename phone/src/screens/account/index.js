@@ -1,1 +1,5 @@
-export default {};
+import SignInScreen from './SignInScreen';
+
+export default {
+  screens: [{ name: 'SignIn', path: 'sign-in', component: SignInScreen, audience: 'visitor' }],
+};

@@ -1,6 +1,31 @@
+import { Image, StyleSheet } from 'react-native';
+import mark from '../../../public/icon-192.png';
 import Page from '../../components/Page';
 import text from '../../i18n';
+import { useSettings } from '../../stores/settings';
+import { useDefaultVehicle } from '../../stores/vehicles';
+import PinnedPlans from '../plan/PinnedPlans';
+import DigestCard from '../reports/DigestCard';
+import SyncCard from '../sync/SyncCard';
+import FirstVehicle from './FirstVehicle';
+import Shortcuts from './Shortcuts';
+import WeekPanel from './WeekPanel';
 
 export default function HomeScreen() {
-  return <Page title={text.common.appName} />;
+  const vehicle = useDefaultVehicle();
+  const { digestOn } = useSettings();
+  return (
+    <Page
+      title={text.common.appName}
+      mark={<Image aria-hidden source={mark} style={styles.mark} />}
+    >
+      {vehicle ? <WeekPanel /> : <FirstVehicle />}
+      <PinnedPlans />
+      {digestOn && <DigestCard />}
+      <Shortcuts vehicle={vehicle} />
+      <SyncCard />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({ mark: { width: 32, height: 32, borderRadius: 9 } });

@@ -1,1 +1,9 @@
-export default {};
+import FuelPricesScreen from './FuelPricesScreen';
+import PriceWatcher from './PriceWatcher';
+
+export default {
+  screens: [
+    { name: 'FuelPrices', path: 'fuel-prices', component: FuelPricesScreen, audience: 'anyone' },
+  ],
+  Watcher: PriceWatcher,
+};

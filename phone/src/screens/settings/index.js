@@ -1,1 +1,5 @@
-export default {};
+import SettingsScreen from './SettingsScreen';
+
+export default {
+  tab: { name: 'Settings', path: 'settings', icon: 'sliders', component: SettingsScreen },
+};

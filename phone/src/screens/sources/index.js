@@ -1,1 +1,5 @@
-export default {};
+import SourcesScreen from './SourcesScreen';
+
+export default {
+  screens: [{ name: 'Sources', path: 'sources', component: SourcesScreen, audience: 'anyone' }],
+};

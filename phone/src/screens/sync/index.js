@@ -1,1 +1,7 @@
-export default {};
+import SyncScreen from './SyncScreen';
+import SyncWatcher from './SyncWatcher';
+
+export default {
+  screens: [{ name: 'SyncQueue', path: 'queue', component: SyncScreen }],
+  Watcher: SyncWatcher,
+};

@@ -1,0 +1,3 @@
+import client from './client';
+
+export const postSync = async (request) => (await client.post('/sync', request)).data;

@@ -1,0 +1,3 @@
+import client from './client';
+
+export const sendUsage = (counts) => client.post('/usage', { counts }, { anonymous: true });

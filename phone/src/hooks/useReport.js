@@ -1,0 +1,36 @@
+import { listDrives, periodAround, reportOn, spendByDay } from '@fueltoll/core';
+import { isValid } from 'date-fns/isValid';
+import { useMemo } from 'react';
+import { useDriveSummaries } from '../stores/drives';
+import { useRecords } from '../stores/records';
+
+export const reportParams = ({ unit, from }, workOnly) => ({
+  unit,
+  from: String(from),
+  work: workOnly ? 'yes' : undefined,
+});
+
+/** The report that `reportParams` name. They can come from an address, so anything else means this week. */
+export default function useReport({ unit, from, work } = {}) {
+  const period = useMemo(
+    () =>
+      periodAround(
+        unit === 'month' ? unit : 'week',
+        isValid(Number(from)) ? Number(from) : Date.now(),
+      ),
+    [unit, from],
+  );
+  const { drives: all, loading, error } = useDriveSummaries(period);
+  const vehicles = useRecords('vehicle', { withDeleted: true });
+  const report = useMemo(() => {
+    const drives = work ? all.filter((drive) => drive.work) : all;
+    return {
+      ...reportOn(drives, vehicles),
+      period,
+      workOnly: Boolean(work),
+      days: spendByDay(drives, period),
+      listed: listDrives(drives, vehicles),
+    };
+  }, [all, vehicles, period, work]);
+  return { report, loading, error };
+}

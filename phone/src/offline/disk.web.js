@@ -1,0 +1,30 @@
+import { openDB } from 'idb';
+
+const STORE = 'values';
+
+let opening;
+
+const database = () =>
+  (opening ??= openDB('fueltoll', 1, {
+    upgrade: (db) => db.createObjectStore(STORE),
+    terminated: () => (opening = null),
+  }));
+
+export async function readTexts(keys) {
+  const { store } = (await database()).transaction(STORE);
+  return Promise.all(keys.map((key) => store.get(key)));
+}
+
+export async function writeTexts(pairs) {
+  const { store, done } = (await database()).transaction(STORE, 'readwrite', {
+    durability: 'strict',
+  });
+  await Promise.all([
+    ...pairs.map(([key, text]) => (text == null ? store.delete(key) : store.put(text, key))),
+    done,
+  ]);
+}
+
+export const allKeys = async () => (await database()).getAllKeys(STORE);
+
+export const eraseKeys = (keys) => writeTexts(keys.map((key) => [key, null]));

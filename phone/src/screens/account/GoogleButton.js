@@ -1,0 +1,24 @@
+import Button from '../../components/Button';
+import useGoogleClientId from '../../hooks/useGoogleClientId';
+import useGoogleIdToken from '../../hooks/useGoogleIdToken';
+import text from '../../i18n';
+import { signInWithGoogle } from '../../stores/signIn';
+
+function ReadyButton({ clientId }) {
+  return (
+    <Button
+      title={text.account.google.action}
+      onPress={useGoogleIdToken(clientId, signInWithGoogle)}
+    />
+  );
+}
+
+/** Google's hook throws without a client id, so it is mounted only with one. */
+export default function GoogleButton() {
+  const clientId = useGoogleClientId();
+  return clientId ? (
+    <ReadyButton clientId={clientId} />
+  ) : (
+    <Button disabled title={text.account.google.notSetUp} />
+  );
+}

@@ -1,0 +1,3 @@
+export default function PinnedPlans() {
+  return null;
+}

@@ -1,0 +1,83 @@
+import { browsePrices, gradeOf, GRADES } from '@fueltoll/core';
+import { useMemo, useState } from 'react';
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import FigureLine from '../../components/FigureLine';
+import PickerField from '../../components/form/PickerField';
+import ListPage from '../../components/ListPage';
+import Loading from '../../components/Loading';
+import RegionField from '../../components/prices/RegionField';
+import Row from '../../components/Row';
+import Stack from '../../components/Stack';
+import Words from '../../components/Words';
+import text from '../../i18n';
+import { FIRST_REGION, useObservations, usePriceRegion } from '../../stores/prices';
+import { useDefaultVehicle } from '../../stores/vehicles';
+import PriceOverview from './PriceOverview';
+import RefreshNotice from './RefreshNotice';
+import SetRegionButton from './SetRegionButton';
+
+const asOptions = (names) => names.map((name) => ({ value: name, title: name }));
+
+const renderObservation = ({ item }) => (
+  <Card>
+    <Stack gap="xs">
+      <FigureLine strong name={text.prices.place(item)} figure={text.prices.common(item)} />
+      <Words kind="small" tone="quiet">
+        {text.prices.rowDetail(item)}
+      </Words>
+    </Stack>
+  </Card>
+);
+
+export default function FuelPricesScreen() {
+  const mine = usePriceRegion().region;
+  const vehicle = useDefaultVehicle();
+  const [region, setRegion] = useState(mine ?? FIRST_REGION);
+  const [grade, setGrade] = useState(gradeOf(vehicle ?? {}));
+  const [city, setCity] = useState('');
+  const copy = useObservations(region);
+  const found = useMemo(
+    () => browsePrices(copy.data, { region, grade, city }),
+    [copy.data, region, grade, city],
+  );
+  const cities = [{ value: '', title: text.prices.allCities }, ...asOptions(found.cities)];
+
+  return (
+    <ListPage
+      title={text.prices.title}
+      footer={region !== mine && <SetRegionButton region={region} />}
+      data={found.rows}
+      keyExtractor={(row) => `${row.date} ${row.city} ${row.grade}`}
+      renderItem={renderObservation}
+      ListEmptyComponent={
+        copy.loading ? <Loading /> : <EmptyState emoji="⛽" {...text.prices.empty} />
+      }
+    >
+      <RegionField label={text.prices.region} value={region} onChange={setRegion} />
+      <Row gap="md">
+        <PickerField
+          grow
+          label={text.prices.grade}
+          options={asOptions(GRADES)}
+          value={grade}
+          onChange={setGrade}
+        />
+        <PickerField
+          grow
+          label={text.prices.city}
+          options={cities}
+          value={found.city}
+          onChange={setCity}
+        />
+      </Row>
+      <Words kind="small" tone="quiet">
+        {text.prices.references}
+      </Words>
+      <RefreshNotice region={region} copy={copy} />
+      {found.latest && (
+        <PriceOverview region={region} grade={grade} mine={region === mine} found={found} />
+      )}
+    </ListPage>
+  );
+}

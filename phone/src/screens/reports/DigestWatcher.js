@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import useToday from '../../hooks/useToday';
+import { navigationRef } from '../../navigation/navigate';
+import { onDigestTap, updateDigest } from '../../services/digest';
+import { onDrivesChanged } from '../../stores/drives';
+import { useSettings } from '../../stores/settings';
+
+const openHome = () => navigationRef.navigate('Tabs', { screen: 'Home' }, { pop: true });
+
+export default function DigestWatcher() {
+  const { digestOn } = useSettings();
+  const today = useToday();
+
+  useEffect(() => {
+    updateDigest();
+    const stops = [onDrivesChanged(updateDigest), onDigestTap(openHome)];
+    return () => {
+      stops.forEach((stop) => stop());
+      // After signing out, this takes back the digest of the account that left.
+      updateDigest();
+    };
+  }, [digestOn, today]);
+
+  return null;
+}

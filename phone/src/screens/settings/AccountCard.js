@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import LinkRow from '../../components/LinkRow';
+import ListCard from '../../components/ListCard';
+import Stack from '../../components/Stack';
+import Words from '../../components/Words';
+import text from '../../i18n';
+import { showDone } from '../../services/toasts';
+import { ask } from '../../stores/questions';
+import { signOutOtherDevices, useSession } from '../../stores/session';
+import { signOutSafely } from '../../stores/signOut';
+import DeletionSheet from './DeletionSheet';
+import PasswordSheet from './PasswordSheet';
+
+const words = text.settings;
+
+async function signOutOthers() {
+  if (!(await ask(words.others.question))) return;
+  await signOutOtherDevices();
+  showDone(words.others.done);
+}
+
+export default function AccountCard() {
+  const navigation = useNavigation();
+  const email = useSession((session) => session.user?.email);
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  return (
+    <>
+      <Stack gap="none">
+        <Words kind="heading">{words.account}</Words>
+        <Words tone="quiet">{email}</Words>
+      </Stack>
+      <ListCard>
+        <LinkRow title={text.sync.title} onPress={() => navigation.navigate('SyncQueue')} />
+        <LinkRow title={words.password.title} onPress={() => setSheet('password')} />
+        <LinkRow title={words.others.title} onPress={signOutOthers} />
+        <LinkRow title={words.signOut.title} onPress={signOutSafely} />
+        <LinkRow title={words.deletion.title} tone="error" onPress={() => setSheet('deletion')} />
+      </ListCard>
+      {sheet === 'password' && <PasswordSheet onClose={close} />}
+      {sheet === 'deletion' && <DeletionSheet onClose={close} />}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { newPasswordForm } from '@fueltoll/core';
+import Bound from '../../components/form/Bound';
+import FormSheet from '../../components/form/FormSheet';
+import useCheckedForm from '../../hooks/useCheckedForm';
+import text from '../../i18n';
+import { showDone } from '../../services/toasts';
+import { setPassword } from '../../stores/session';
+
+export default function PasswordSheet({ onClose }) {
+  const form = useCheckedForm(newPasswordForm, { password: '' });
+  const { title, field, hint, saved } = text.settings.password;
+
+  async function save({ password }) {
+    await setPassword(password);
+    showDone(saved);
+  }
+
+  return (
+    <FormSheet title={title} form={form} onSave={save} onClose={onClose}>
+      <Bound
+        form={form}
+        name="password"
+        label={field}
+        hint={hint}
+        secureTextEntry
+        autoComplete="new-password"
+        autoCapitalize="none"
+        autoFocus
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { Linking } from 'react-native';
+import LinkRow from '../../components/LinkRow';
+import ListCard from '../../components/ListCard';
+import Stack from '../../components/Stack';
+import Words from '../../components/Words';
+import text from '../../i18n';
+import { SPACE } from '../../theme';
+
+const SHOWN_AT_FIRST = 3;
+
+export default function SourceGroup({ title, message, sources }) {
+  const [most, setMost] = useState(SHOWN_AT_FIRST);
+  return (
+    <Stack gap="sm" style={{ marginTop: SPACE.sm }}>
+      <Words kind="heading">{title}</Words>
+      <Words kind="small" tone="quiet">
+        {message}
+      </Words>
+      <ListCard>
+        {sources.slice(0, most).map(({ id, title: name, url }) =>
+          url ? (
+            <LinkRow
+              key={id}
+              role="link"
+              icon="external"
+              title={name}
+              detail={new URL(url).hostname}
+              onPress={() => Linking.openURL(url)}
+            />
+          ) : (
+            <Words key={id} kind="strong" style={{ paddingVertical: SPACE.md }}>
+              {name}
+            </Words>
+          ),
+        )}
+        {sources.length > most && (
+          <LinkRow
+            tone="link"
+            icon="down"
+            title={text.sources.more(sources.length - most)}
+            onPress={() => setMost(Infinity)}
+          />
+        )}
+      </ListCard>
+    </Stack>
+  );
+}

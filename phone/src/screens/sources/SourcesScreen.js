@@ -1,0 +1,30 @@
+import Banner from '../../components/Banner';
+import Card from '../../components/Card';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import Words from '../../components/Words';
+import { SOURCES } from '../../constants/sources';
+import text from '../../i18n';
+import SourceGroup from './SourceGroup';
+
+export default function SourcesScreen() {
+  const { title, message, independence, secondHand, limits, groups } = text.sources;
+  return (
+    <Page
+      banner={<Banner back emoji="📚" pill={text.common.appName} title={title} message={message} />}
+    >
+      <Card title={independence.title}>
+        <Words>{independence.message}</Words>
+      </Card>
+      <Notice tone="caution" {...secondHand} />
+      <Notice {...limits} />
+      {Object.entries(groups).map(([group, words]) => (
+        <SourceGroup
+          key={group}
+          {...words}
+          sources={SOURCES.filter((source) => source.group === group)}
+        />
+      ))}
+    </Page>
+  );
+}

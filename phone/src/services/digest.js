@@ -1,0 +1,27 @@
+import { nextDigest, summariseDrives } from '@fueltoll/core';
+import text from '../i18n';
+import { loadDriveSummaries } from '../stores/drives';
+import { useSession } from '../stores/session';
+import { getSettings } from '../stores/settings';
+import { cancelNotification, notifyAt, onNotificationTap } from './notifications';
+import { showFailure } from './toasts';
+
+const ID = 'weekly-digest';
+
+let lastUpdate = Promise.resolve();
+
+async function scheduleOrCancel() {
+  const wanted = useSession.getState().status === 'signedIn' && getSettings().digestOn;
+  if (!wanted) return cancelNotification(ID);
+  const { period, at } = nextDigest(Date.now());
+  const spend = summariseDrives(await loadDriveSummaries(period));
+  const { title, body } = text.reports.digest;
+  return notifyAt({ id: ID, at, title: title(spend), body: body(spend) });
+}
+
+/** A notification's text is fixed once it is scheduled, so this runs again whenever drives change. */
+export function updateDigest() {
+  lastUpdate = lastUpdate.then(scheduleOrCancel).catch(showFailure);
+}
+
+export const onDigestTap = (listener) => onNotificationTap(ID, listener);

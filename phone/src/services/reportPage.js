@@ -1,0 +1,81 @@
+import { escapeMarkup } from '@fueltoll/core';
+import text from '../i18n';
+import { dayAndTime, km, pesos } from '../i18n/format';
+import { LIGHT } from '../theme';
+
+const STYLE = `
+  body { margin: 24px; font: 12px/1.5 sans-serif; color: ${LIGHT.text} }
+  h2 { margin: 24px 0 4px; font-size: 15px }
+  table { width: 100%; border-collapse: collapse }
+  tr { break-inside: avoid }
+  th, td { padding: 6px 0 6px 12px; border-bottom: 1px solid ${LIGHT.hairline}; text-align: right; vertical-align: top; white-space: nowrap }
+  tr > :first-child { padding-left: 0; text-align: left; white-space: pre-line; overflow-wrap: anywhere }
+  p { color: ${LIGHT.quiet} }`;
+
+const element = (name, content) => `<${name}>${escapeMarkup(content)}</${name}>`;
+const row = (cell, cells) => `<tr>${cells.map((content) => element(cell, content)).join('')}</tr>`;
+
+/** `lines` are `[name, figures]`, where figures are a drive's or a sum of drives'. */
+function spendTable(firstHeading, lines) {
+  const headings = [
+    firstHeading,
+    text.reports.distance,
+    text.reports.fuelOrEnergy,
+    text.common.tolls,
+    text.common.total,
+  ];
+  const rows = lines.map(([name, { distanceKm, fuelCost, tollTotal, total }]) =>
+    row('td', [
+      name,
+      km(distanceKm),
+      fuelCost == null ? text.common.notPriced : pesos(fuelCost),
+      pesos(tollTotal),
+      pesos(total),
+    ]),
+  );
+  return `<table><thead>${row('th', headings)}</thead><tbody>${rows.join('')}</tbody></table>`;
+}
+
+const describe = ({ drive, vehicle }) =>
+  [
+    `${dayAndTime(drive.startAt)} · ${vehicle}`,
+    drive.note,
+    drive.original && text.reports.repriced.drive(drive),
+  ]
+    .filter(Boolean)
+    .join('\n');
+
+/** The report as a page to print. */
+export function reportPage(report) {
+  const words = text.reports;
+  const name = `${text.common.appName}: ${words.heading(report.period, report.workOnly)}`;
+  const sums = [
+    ...report.byVehicle.map((vehicle) => [vehicle.name, vehicle]),
+    [text.common.total, report],
+    ...(report.repriced.length ? [[words.repriced.before, report.beforeRepricing]] : []),
+  ];
+  const remarks = [
+    report.incomplete && words.incomplete,
+    report.estimatedTolls && words.estimated,
+    words.method,
+  ];
+  const html = [
+    '<!doctype html><html lang="en"><meta charset="utf-8">',
+    element('title', name),
+    `<style>${STYLE}</style>`,
+    element('h1', name),
+    element(
+      'p',
+      `${pesos(report.total)} · ${words.extent(report)} · ${words.perKm(report.costPerKm)}`,
+    ),
+    element('h2', words.byVehicle),
+    spendTable(words.columns.vehicle, sums),
+    element('h2', words.columns.drives),
+    spendTable(
+      words.columns.date,
+      report.listed.map((item) => [describe(item), item.drive]),
+    ),
+    element('p', remarks.filter(Boolean).join(' ')),
+  ].join('\n');
+  return { name, html };
+}

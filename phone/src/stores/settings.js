@@ -1,0 +1,12 @@
+import { settingsOf } from '@fueltoll/core';
+import { useMemo } from 'react';
+import { getRecords, saveRecord, useRecords } from './records';
+
+export function useSettings() {
+  const records = useRecords('setting');
+  return useMemo(() => settingsOf(records), [records]);
+}
+
+export const getSettings = () => settingsOf(getRecords('setting'));
+
+export const setSetting = (id, value) => saveRecord('setting', { id, value });

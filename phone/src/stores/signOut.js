@@ -1,0 +1,15 @@
+import text from '../i18n';
+import { isOnline } from './connection';
+import { ask } from './questions';
+import { currentReplica } from './records';
+import { signOut } from './session';
+import { syncNow } from './sync';
+
+/** The account's data leaves the device with it, unless some of it has yet to reach the server. */
+export async function signOutSafely() {
+  if (isOnline()) await syncNow();
+  const unsynced = Object.keys(await currentReplica().queue()).length;
+  const { plain, withUnsynced } = text.settings.signOut;
+  if (await ask(unsynced ? withUnsynced(unsynced) : plain))
+    await signOut({ keepData: unsynced > 0 });
+}
