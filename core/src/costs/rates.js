@@ -1,16 +1,9 @@
 import { localDay } from '../basics/days.js';
-import { roundTo } from '../basics/numbers.js';
 import { efficiencyInUse } from '../efficiency/inUse.js';
 import { electricityPriceFor, fuelPriceFor } from '../prices/unitPrice.js';
+import { energyShares } from './shares.js';
 
-/** The share of a vehicle's kilometres that each kind of energy drives. A zero share is left out. */
-export function energyShares({ type, evShare }) {
-  const electric = { ev: 1, phev: evShare }[type] ?? 0;
-  return [
-    { kind: 'fuel', share: roundTo(1 - electric, 12) },
-    { kind: 'charge', share: electric },
-  ].filter(({ share }) => share > 0);
-}
+export { energyShares };
 
 /**
  * What a vehicle costs to run: `{ kind, share, kmPerUnit, effSource, unitPrice, priceBasis,

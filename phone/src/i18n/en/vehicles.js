@@ -1,1 +1,1 @@
-export default {};
+export default { field: 'Vehicle' };
