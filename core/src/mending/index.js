@@ -1,1 +1,1 @@
-export {};
+export { likelyMerges, mergeRefusal } from './mergeRules.js';

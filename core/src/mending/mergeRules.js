@@ -1,14 +1,14 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { HOUR_MS, MINUTE_MS } from '../basics/days.js';
-import { ascending, sumOf } from '../basics/lists.js';
+import { ascending } from '../basics/lists.js';
 import { Refusal } from '../basics/refusal.js';
-import { hasEnded, spanOf } from './spans.js';
+import { hasEnded, lengthOf, neighbours, runsOf, spanOf } from './spans.js';
 
 const LONGEST_GAP_MS = 2 * HOUR_MS;
-const MOST_RECORDINGS = 50;
-const DEEPEST_MERGE = 12;
+const LIKELY_GAP_MS = 30 * MINUTE_MS;
+const MOST_PARTS = 200;
 
-export const plainNameOf = ({ startAt }) =>
+const plainNameOf = ({ startAt }) =>
   `the drive of ${lightFormat(new Date(startAt), 'yyyy-MM-dd, h:mm a')}`;
 
 export const inOrderDriven = (drives) =>
@@ -17,27 +17,21 @@ export const inOrderDriven = (drives) =>
     .sort((a, b) => a.from - b.from || a.to - b.to || ascending(a.drive.id, b.drive.id))
     .map(({ drive }) => drive);
 
-export const neighbours = (items) => items.slice(1).map((later, index) => [items[index], later]);
+export const gapBetween = (earlier, later) => ({
+  from: spanOf(earlier).to,
+  to: spanOf(later).from,
+});
 
-export const gapBetween = (earlier, later) => spanOf(later).from - spanOf(earlier).to;
-
-const recordingsIn = ({ parts }) => (parts ? sumOf(parts, recordingsIn) : 1);
-
-const mergeDepth = ({ parts }) => (parts ? 1 + Math.max(...parts.map(mergeDepth)) : 0);
-
-function pairRefusal([earlier, later], nameOf) {
-  const refuse = (code, reason) =>
-    new Refusal(code, `Can’t merge ${nameOf(earlier)} with ${nameOf(later)}: ${reason}.`, {
-      ids: [earlier.id, later.id],
-    });
-  const gap = gapBetween(earlier, later);
+/** The code and reason that keep two drives apart, if any do. */
+function obstacleBetween(earlier, later) {
+  const gap = lengthOf(gapBetween(earlier, later));
   if (earlier.vehicleId !== later.vehicleId) {
-    return refuse('different_vehicles', 'they were not driven in the same vehicle');
+    return ['different_vehicles', 'they were not driven in the same vehicle'];
   }
-  if (gap < 0) return refuse('overlap', 'their times overlap. Crop one of them first');
+  if (gap < 0) return ['overlap', 'their times overlap. Crop one of them first'];
   if (gap < LONGEST_GAP_MS) return null;
   const apart = `${Math.floor(gap / HOUR_MS)} h ${Math.floor((gap % HOUR_MS) / MINUTE_MS)} min`;
-  return refuse('gap_too_long', `they are ${apart} apart, and the gap must be under 2 hours`);
+  return ['gap_too_long', `they are ${apart} apart, and the gap must be under 2 hours`];
 }
 
 /** Why these drives can't be merged, or null if they can. It needs no tracks. */
@@ -45,22 +39,35 @@ export function mergeRefusal(drives, nameOf = plainNameOf) {
   if (!Array.isArray(drives) || drives.length < 2) {
     return new Refusal('too_few_drives', 'Choose at least two drives to merge.');
   }
-  if (drives.some((drive) => Number.isNaN(Date.parse(drive?.startAt)))) {
-    return new Refusal('not_a_drive', 'A drive with no start time can’t be merged.');
+  if (drives.length > MOST_PARTS) {
+    return new Refusal('too_many_drives', `A merge can take at most ${MOST_PARTS} drives.`);
   }
-  const refuse = (code, drive, reason) =>
-    new Refusal(code, `Can’t merge ${nameOf(drive)}: ${reason}.`, { ids: [drive.id] });
-  for (const drive of drives) {
-    if (!hasEnded(drive)) return refuse('still_recording', drive, 'it is still recording');
-    if (drive.deletedAt) return refuse('deleted', drive, 'it has been deleted');
-    if (mergeDepth(drive) >= DEEPEST_MERGE) {
-      const reason = `it was merged ${DEEPEST_MERGE} times over. Unmerge it, then merge all at once`;
-      return refuse('merged_too_often', drive, reason);
-    }
+  if (drives.some((drive) => drive?.deletedAt || Number.isNaN(Date.parse(drive?.startAt)))) {
+    return new Refusal('drive_gone', 'One of these drives has been deleted, merged or cut.');
   }
-  if (sumOf(drives, recordingsIn) > MOST_RECORDINGS) {
-    return new Refusal('too_many_drives', `A merge can hold at most ${MOST_RECORDINGS} drives.`);
-  }
-  const refusals = neighbours(inOrderDriven(drives)).map((pair) => pairRefusal(pair, nameOf));
-  return refusals.find(Boolean) ?? null;
+  const refuse = (named, [code, reason]) =>
+    new Refusal(code, `Can’t merge ${named.map(nameOf).join(' with ')}: ${reason}.`, {
+      ids: named.map(({ id }) => id),
+    });
+  const unfinished = drives.find((drive) => !hasEnded(drive));
+  if (unfinished) return refuse([unfinished], ['still_recording', 'it is still recording']);
+  const pair = neighbours(inOrderDriven(drives)).find((two) => obstacleBetween(...two));
+  return pair ? refuse(pair, obstacleBetween(...pair)) : null;
 }
+
+function seemsOneTrip(earlier, later) {
+  const cutOnPurpose = earlier.mended?.how === 'cut' && later.mended?.how === 'cut';
+  if (cutOnPurpose || obstacleBetween(earlier, later)) return false;
+  const restStop = earlier.crossings?.at(-1)?.openExit && later.crossings?.[0]?.openEntry;
+  return restStop || lengthOf(gapBetween(earlier, later)) <= LIKELY_GAP_MS;
+}
+
+/**
+ * Runs of drives that look like one trip, oldest first. `keptApart` has the ids of drives that the
+ * driver has declined to join to the one before.
+ */
+export const likelyMerges = (drives, keptApart = []) =>
+  runsOf(
+    inOrderDriven(drives.filter(hasEnded)),
+    (earlier, later) => !keptApart.includes(later.id) && seemsOneTrip(earlier, later),
+  ).filter((run) => run.length > 1);

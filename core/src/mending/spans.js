@@ -14,6 +14,22 @@ export const overlaps = (a, b) => a.from < b.to && b.from < a.to;
 
 export const commonSpan = (a, b) => ({ from: Math.max(a.from, b.from), to: Math.min(a.to, b.to) });
 
+export const lengthOf = ({ from, to }) => to - from;
+
+export const neighbours = (items) => items.slice(1).map((later, index) => [items[index], later]);
+
+/** The items in runs, each going on for as long as `continues(earlier, later)`. */
+export function runsOf(items, continues) {
+  const runs = [];
+  items.forEach((item, index) => {
+    if (index > 0 && continues(items[index - 1], item)) runs.at(-1).push(item);
+    else runs.push([item]);
+  });
+  return runs;
+}
+
+export const spanOfTrack = (points) => ({ from: points[0].t, to: points.at(-1).t });
+
 function countWhile(points, isEarly) {
   let low = 0;
   let high = points.length;

@@ -1,0 +1,37 @@
+import { periodAround, shiftPeriod, summariseDrives } from '@fueltoll/core';
+import { parseISO } from 'date-fns/parseISO';
+import { useMemo, useState } from 'react';
+import { useDriveSummaries } from '../stores/drives';
+import useToday from './useToday';
+
+/** The drives of one week or month, and the ways to move to another. It follows today until moved. */
+export default function useTrips() {
+  const today = parseISO(useToday()).getTime();
+  const [unit, setUnit] = useState('week');
+  const [moment, setMoment] = useState(null);
+  const [workOnly, setWorkOnly] = useState(false);
+  const period = periodAround(unit, moment ?? today);
+  const { drives: all, loading, error } = useDriveSummaries(period);
+  const drives = useMemo(() => (workOnly ? all.filter(({ work }) => work) : all), [all, workOnly]);
+  const holdsToday = ({ from, to }) => from <= today && today < to;
+
+  function step(steps) {
+    const next = shiftPeriod(period, steps);
+    setMoment(holdsToday(next) ? null : next.from);
+  }
+
+  return {
+    period,
+    isCurrent: holdsToday(period),
+    drives,
+    spend: useMemo(() => summariseDrives(drives), [drives]),
+    loading,
+    error,
+    workOnly,
+    canFilter: workOnly || all.some(({ work }) => work),
+    setWorkOnly,
+    setUnit,
+    step,
+    backToToday: () => setMoment(null),
+  };
+}

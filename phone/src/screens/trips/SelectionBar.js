@@ -1,0 +1,28 @@
+import { mergeRefusal } from '@fueltoll/core';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import Words from '../../components/Words';
+import useDriveNames from '../../hooks/useDriveNames';
+import text from '../../i18n';
+
+export default function SelectionBar({ chosen, onMerge }) {
+  const refusal = mergeRefusal(chosen, useDriveNames().nameOf);
+  return (
+    <>
+      {chosen.length < 2 ? (
+        <Words kind="small" tone="quiet">
+          {text.trips.selectHint}
+        </Words>
+      ) : (
+        refusal && <Notice tone="error" message={refusal.message} />
+      )}
+      <Button
+        kind="main"
+        icon="merge"
+        title={text.trips.merge(chosen.length)}
+        disabled={Boolean(refusal)}
+        onPress={() => onMerge(chosen)}
+      />
+    </>
+  );
+}

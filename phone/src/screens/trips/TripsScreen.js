@@ -1,0 +1,55 @@
+import Button from '../../components/Button';
+import ListPage from '../../components/ListPage';
+import ToggleRow from '../../components/ToggleRow';
+import useDriveNames from '../../hooks/useDriveNames';
+import useSelection from '../../hooks/useSelection';
+import useTrips from '../../hooks/useTrips';
+import text from '../../i18n';
+import ExportActions from '../reports/ExportActions';
+import LikelyMerge from './LikelyMerge';
+import NoTrips from './NoTrips';
+import PeriodPicker from './PeriodPicker';
+import PeriodTotals from './PeriodTotals';
+import SelectionBar from './SelectionBar';
+import TripRow from './TripRow';
+
+export default function TripsScreen({ navigation }) {
+  const trips = useTrips();
+  const { period, drives, workOnly } = trips;
+  const { chosen, toggle, start, stop } = useSelection();
+  const { vehicleOf } = useDriveNames();
+  const merge = (parts) => navigation.navigate('Merge', { ids: parts.map(({ id }) => id).join() });
+  const select = drives.length > 0 && (
+    <Button kind="link" title={text.trips.select} onPress={start} />
+  );
+
+  return (
+    <ListPage
+      title={text.common.tabs.Trips}
+      actions={chosen ? <Button kind="link" title={text.common.cancel} onPress={stop} /> : select}
+      footer={chosen && <SelectionBar chosen={chosen} onMerge={merge} />}
+      data={drives}
+      ListEmptyComponent={<NoTrips {...trips} />}
+      renderItem={({ item }) => (
+        <TripRow
+          drive={item}
+          vehicle={vehicleOf(item)}
+          chosen={chosen?.some(({ id }) => id === item.id)}
+          onToggle={toggle}
+        />
+      )}
+    >
+      <PeriodPicker period={period} onUnit={trips.setUnit} onStep={trips.step} />
+      {drives.length > 0 && (
+        <>
+          <PeriodTotals spend={trips.spend} workOnly={workOnly} />
+          <ExportActions period={period} drives={drives} workOnly={workOnly} />
+        </>
+      )}
+      {trips.canFilter && (
+        <ToggleRow label={text.trips.workOnly} value={workOnly} onChange={trips.setWorkOnly} />
+      )}
+      {!workOnly && <LikelyMerge drives={drives} onMerge={merge} />}
+    </ListPage>
+  );
+}
