@@ -17,6 +17,9 @@ const SETTINGS = Joi.object({
   DATABASE_URL: text,
   WEB_DIR: text.default(join(PROJECT_DIR, 'phone/dist')),
   ROAD_MAP: text,
+  ROAD_MAP_URL: text
+    .uri({ scheme: ['http', 'https'] })
+    .default('https://download.geofabrik.de/asia/philippines-latest.osm.pbf'),
   SMTP_URL: text.pattern(/^smtps?:\/\//).message('SMTP_URL must begin with smtp:// or smtps://'),
   MAIL_FROM: text,
   GOOGLE_CLIENT_IDS: list,
@@ -42,6 +45,7 @@ export function readConfig(env = process.env) {
     databaseUrl: set.DATABASE_URL,
     webDir: resolve(set.WEB_DIR),
     roadMap: set.ROAD_MAP,
+    roadMapUrl: set.ROAD_MAP_URL,
     smtpUrl: set.SMTP_URL,
     mailFrom: set.MAIL_FROM,
     googleClientIds: set.GOOGLE_CLIENT_IDS,

@@ -1,4 +1,8 @@
+import Flatbush from 'flatbush';
+import { METRES_PER_DEGREE } from '#core';
 import { readTable } from '../maps/tables.js';
+
+const NEAR_A_TOWN_M = 50_000;
 
 export function readPosition(written) {
   const [lat, lng] = written.split(',').map(Number);
@@ -15,3 +19,16 @@ export const TOWNS = Object.entries(readTable('towns').regions).flatMap(([region
     ...readGroup(municipalities, { kind: 'town', province, region }),
   ]),
 );
+
+export const cityNamed = (name) => TOWNS.find((town) => town.kind === 'city' && town.name === name);
+
+/** The maps give no populations, so this list stands in for them. The best known is first. */
+export const BEST_KNOWN = readTable('placeNames').bestKnownCities.map(cityNamed);
+
+const centres = new Flatbush(TOWNS.length);
+for (const { lat, lng } of TOWNS) centres.add(lng, lat);
+centres.finish();
+
+/** The towns whose centres are nearest, nearest first. A place abroad has none. */
+export const townsNear = ({ lat, lng }, count) =>
+  centres.neighbors(lng, lat, count, NEAR_A_TOWN_M / METRES_PER_DEGREE).map((at) => TOWNS[at]);

@@ -1,0 +1,77 @@
+import { open } from 'node:fs/promises';
+import { inflateSync } from 'node:zlib';
+import { parse } from 'osm-pbf-parser-node';
+import Pbf from 'pbf';
+import { Refusal } from '#core';
+
+// Both limits are the format's own.
+const LONGEST_HEADER = 64 * 1024;
+const LONGEST_BLOCK = 32 * 1024 * 1024;
+
+export const badExtract = (file, cause) =>
+  new Refusal('bad_map', `${file} cannot be used as a road map: ${cause}.`);
+
+async function readBytes(handle, position, length) {
+  const { buffer } = await handle.read(Buffer.alloc(length), 0, length, position);
+  return buffer;
+}
+
+const readHeader = (bytes) =>
+  new Pbf(bytes).readFields((field, header, pbf) => {
+    if (field === 1) header.type = pbf.readString();
+    if (field === 3) header.length = pbf.readVarint();
+  }, {});
+
+function unpack(bytes) {
+  const { data } = new Pbf(bytes).readFields((field, block, pbf) => {
+    if (field === 1) block.data = pbf.readBytes();
+    if (field === 3) block.data = inflateSync(pbf.readBytes(), { maxOutputLength: LONGEST_BLOCK });
+  }, {});
+  if (!data) throw new Error('only zlib compression is read');
+  return data;
+}
+
+async function listBlocks(handle) {
+  const { size } = await handle.stat();
+  if (!(await readBytes(handle, 0, 16)).includes('OSMHeader'))
+    throw new Error('it is not an .osm.pbf file');
+  const blocks = [];
+  for (let at = 0; at < size;) {
+    const headerLength = (await readBytes(handle, at, 4)).readUInt32BE();
+    const start = at + 4 + headerLength;
+    if (headerLength > LONGEST_HEADER) throw new Error('it is damaged');
+    const { type, length } = readHeader(await readBytes(handle, at + 4, headerLength));
+    at = start + length;
+    if (!(at <= size)) throw new Error('it is cut short');
+    if (type === 'OSMData') blocks.push({ start, length });
+  }
+  return blocks;
+}
+
+async function withBlocks(file, use) {
+  let handle;
+  try {
+    handle = await open(file);
+    return await use(await listBlocks(handle), handle);
+  } catch (error) {
+    const causes = { ENOENT: 'there is no such file', Z_DATA_ERROR: 'it is damaged' };
+    throw badExtract(file, causes[error.code] ?? error.message);
+  } finally {
+    await handle?.close();
+  }
+}
+
+/** Refuses, in a moment, a file that is missing, of another kind or cut short. */
+export const checkExtract = (file) => withBlocks(file, () => {});
+
+/**
+ * Calls `visit(elements, shareDone)` block by block, from the end: relations, then ways, then nodes.
+ * In that order each is met after whatever needs it, so one pass is enough.
+ */
+export const readBackwards = (file, visit) =>
+  withBlocks(file, async (blocks, handle) => {
+    for (const [index, { start, length }] of blocks.reverse().entries()) {
+      const elements = parse(unpack(await readBytes(handle, start, length)), {});
+      visit(elements.reverse(), (index + 1) / blocks.length);
+    }
+  });

@@ -1,0 +1,85 @@
+import { spawn } from 'node:child_process';
+import { readdir, rm, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
+import { dirname, join, resolve } from 'node:path';
+import { createInterface } from 'node:readline';
+import { create as createTar } from 'tar';
+import { badExtract } from './pbfReader.js';
+import { readTable } from './tables.js';
+
+/** Each thread holds whole tiles in memory, and one core is left for the server. */
+const THREADS = Math.min(4, Math.max(1, availableParallelism() - 1));
+
+/** How the builder's log announces each stage. */
+const STAGES = [
+  'Parsing ways',
+  'Parsing nodes',
+  'Creating graph edges',
+  'Building ',
+  'Enhancing local graph',
+  'HierarchyBuilder',
+  'Creating shortcuts',
+  'Validating',
+];
+
+function speedsForEngine() {
+  const { columns, roads, signedRamps, otherRamps, roundabouts, serviceRoads } =
+    readTable('roadSpeeds');
+  const tables = columns.map((density, column) => {
+    const figures = (rows) => Object.values(rows).map((row) => row[column]);
+    const table = {
+      way: figures(roads),
+      link_exiting: figures(signedRamps),
+      link_turning: figures(otherRamps),
+      roundabout: figures(roundabouts),
+    };
+    for (const [use, row] of Object.entries(serviceRoads)) table[use] = row[column];
+    return [density, table];
+  });
+  return [Object.fromEntries(tables)];
+}
+
+/** Resolves once the builder has gone: to nothing, or to its last words if it failed. */
+function runBuilder(args, { signal, onProgress }) {
+  const engine = dirname(createRequire(import.meta.url).resolve('@valhallajs/valhallajs'));
+  const program = join(engine, process.platform, process.arch, 'valhalla_build_tiles');
+  const builder = spawn(program, args, { signal, stdio: ['ignore', 'pipe', 'pipe'] });
+  let [stage, lastWords] = [0, ''];
+  for (const input of [builder.stdout, builder.stderr]) {
+    createInterface({ input }).on('line', (line) => {
+      lastWords = line.trim();
+      if (line.includes(STAGES[stage])) onProgress?.(stage++ / STAGES.length);
+    });
+  }
+  builder.on('error', (error) => (lastWords = error.message));
+  return new Promise((done) => {
+    builder.on('close', (code, killedBy) =>
+      done(code !== 0 && `${killedBy ?? code}: ${lastWords}`),
+    );
+  });
+}
+
+/** One tar file, which the engine maps into memory instead of loading it. */
+export const tilesIn = (folder) => join(folder, 'tiles.tar');
+
+export async function buildTiles(file, folder, { signal, onProgress } = {}) {
+  const [tiles, speeds] = [join(folder, 'tiles'), join(folder, 'speeds.json')];
+  await writeFile(speeds, JSON.stringify(speedsForEngine()));
+  const config = {
+    logging: { type: 'std_out', color: false },
+    mjolnir: {
+      tile_dir: tiles,
+      concurrency: THREADS,
+      default_speeds_config: speeds,
+      // Told to do without country borders, the builder assumes right-hand traffic.
+      data_processing: { use_admin_db: false },
+    },
+  };
+  const args = ['--inline-config', JSON.stringify(config), resolve(file)];
+  const failure = await runBuilder(args, { signal, onProgress });
+  if (failure) throw badExtract(file, `the tile builder stopped (${failure})`);
+  await createTar({ file: tilesIn(folder), cwd: tiles, portable: true }, await readdir(tiles));
+  await Promise.all([rm(tiles, { recursive: true }), rm(speeds)]);
+  onProgress?.(1);
+}

@@ -1,0 +1,103 @@
+import { groupBy, metresBetween } from '#core';
+import { readTable } from '../maps/tables.js';
+import { loadTollTables } from '../tolls/tables.js';
+import { KINDS } from './kinds.js';
+import { BEST_KNOWN, cityNamed, readPosition, TOWNS, townsNear } from './towns.js';
+import { wordsOf } from './words.js';
+
+// An entry is `{ name, detail, kind, lat, lng }` as shown, with its `weight`, the `names` that find
+// it, and the `neighbours` that it may lie in although their centres are not the nearest.
+
+const SAME_PLACE_M = 1500;
+const NEIGHBOURS = 3;
+const LANDMARK_WEIGHT = 56;
+const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+
+/** From 0 for a municipality to 1 for the capital. */
+function fameOf(town) {
+  const rank = BEST_KNOWN.indexOf(town);
+  if (rank >= 0) return 1 - rank / BEST_KNOWN.length / 2;
+  return (town?.kind === 'city' ? 0.2 : 0) + (town?.region === 'NCR' ? 0.2 : 0);
+}
+
+const fromTown = (town) => ({
+  ...town,
+  names: [town.name.replace(/ City$/, '')],
+  detail: town.province,
+  weight: KINDS[town.kind].weight + 10 * fameOf(town),
+});
+
+const fromLandmark = ({ name, town, kind, at }) => ({
+  name,
+  names: [name],
+  detail: `${town}, ${cityNamed(town).province}`,
+  kind,
+  ...readPosition(at),
+  weight: LANDMARK_WEIGHT,
+});
+
+/** Without boundaries, the town that a place lies in is not known: only the nearest is. */
+function besideTown(place) {
+  const [town, ...others] = townsNear(place, 1 + NEIGHBOURS);
+  return {
+    ...place,
+    name: place.names[0],
+    town,
+    detail: town ? `near ${town.name}, ${town.province}` : '',
+    neighbours: others.map(({ name }) => name).join(' '),
+    weight: KINDS[place.kind].weight + 3 * fameOf(town),
+  };
+}
+
+function plazaEntries() {
+  const { systems, plazas } = loadTollTables();
+  return plazas
+    .filter(({ lat }) => lat !== null)
+    .map(({ name, expressway, lat, lng }) => {
+      const entry = besideTown({ names: [name], kind: 'plaza', lat, lng });
+      const road = systems.find(({ id }) => id === expressway).name;
+      return { ...entry, name: `${name} Toll Plaza`, detail: `${road}, ${entry.detail}` };
+    });
+}
+
+/** The places of the project's own tables, which need no road map. */
+export const ownEntries = () => [
+  ...TOWNS.map(fromTown),
+  ...readTable('placeNames').landmarks.map(fromLandmark),
+  ...plazaEntries(),
+];
+
+function withBearing(entry) {
+  const { town } = entry;
+  if (!town) return entry;
+  const eighths = Math.atan2(entry.lng - town.lng, entry.lat - town.lat) / (Math.PI / 4);
+  const km = Math.ceil(metresBetween(entry, town) / 1000);
+  const from = `${km} km ${COMPASS.at(Math.round(eighths))} of`;
+  return { ...entry, detail: `${from} ${town.name}, ${town.province}` };
+}
+
+/** Namesakes beside one town are told apart by where they lie from it. */
+function tellApart(namesakes) {
+  const told = [...groupBy(namesakes, ({ town }) => town).values()].flatMap((group) =>
+    group.length > 1 ? group.map(withBearing) : group,
+  );
+  return [...groupBy(told, (entry) => entry.detail || entry).values()].map(([first]) => first);
+}
+
+/** A road map's places, without those that it holds twice or that the project's tables have. */
+export function mapEntries(places) {
+  const keyOf = ({ name }) => wordsOf(name).join(' ');
+  const own = groupBy(ownEntries(), keyOf);
+  const entries = places
+    .map(besideTown)
+    .filter(({ kind, town }) => !town || (kind !== 'city' && kind !== 'town'))
+    .sort((a, b) => b.weight - a.weight);
+  return [...groupBy(entries, keyOf)].flatMap(([key, namesakes]) => {
+    const kept = [];
+    for (const entry of namesakes) {
+      const isSame = (other) => metresBetween(entry, other) < SAME_PLACE_M;
+      if (!own.get(key)?.some(isSame) && !kept.some(isSame)) kept.push(entry);
+    }
+    return tellApart(kept);
+  });
+}

@@ -1,0 +1,70 @@
+import Flatbush from 'flatbush';
+import { METRES_PER_DEGREE, metresBetween } from '#core';
+import { indexSegments, segmentFinder } from './segments.js';
+import { pointsOf, shapeOf } from './shape.js';
+
+/** Cells of about 900 m. Most of a long route has no expressway in its cell, and is passed over. */
+const cellAt = (shape, point) => ((shape[2 * point] >> 13) << 16) ^ (shape[2 * point + 1] >> 13);
+
+const ON_THE_LINE_M = 0.5;
+
+/** Whether the stretch from `a` to `b` lies on a segment of `way`, and runs the same way if it must. */
+function liesOn({ points, tags }, a, b) {
+  const fits = (from, to) =>
+    metresBetween(from, a) + metresBetween(a, b) + metresBetween(b, to) - metresBetween(from, to) <
+    ON_THE_LINE_M / 10;
+  return points
+    .slice(1)
+    .some((to, at) => fits(points[at], to) || (tags.oneway !== 'yes' && fits(to, points[at])));
+}
+
+function boxFinder(ways) {
+  const boxes = new Flatbush(ways.length);
+  for (const { points } of ways) {
+    const [lats, lngs] = [points.map(({ lat }) => lat), points.map(({ lng }) => lng)];
+    boxes.add(Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats));
+  }
+  boxes.finish();
+  return ({ lat, lng }, metres) => {
+    const reach = metres / METRES_PER_DEGREE;
+    return boxes.search(lng - reach, lat - reach, lng + reach, lat + reach).map((at) => ways[at]);
+  };
+}
+
+/** Look-ups among a map's expressway ways. */
+export function indexExpressways(ways) {
+  const waysNear = ways.length > 0 ? boxFinder(ways) : () => [];
+  const wayOf = segmentFinder(
+    indexSegments(ways, (_, index) => index),
+    ways,
+  );
+  const cells = new Set(
+    ways.flatMap(({ points }) => {
+      const shape = shapeOf(points);
+      return points.map((_, point) => cellAt(shape, point));
+    }),
+  );
+
+  /** A route's first and last segments are cut short, so they are found by where they lie. */
+  function wayUnder(shape, segment) {
+    const [a, b] = pointsOf(shape.subarray(2 * segment, 2 * segment + 4));
+    return waysNear(a, ON_THE_LINE_M).find((way) => liesOn(way, a, b));
+  }
+
+  /** The parts of a shape on expressways, as `{ from, to, way }` with indexes of its points. */
+  function stretchesOf(shape) {
+    const stretches = [];
+    const last = shape.length / 2 - 2;
+    for (let segment = 0; segment <= last; segment += 1) {
+      const isEnd = segment === 0 || segment === last;
+      if (!isEnd && !cells.has(cellAt(shape, segment))) continue;
+      const way = isEnd ? wayUnder(shape, segment) : wayOf(shape, segment);
+      const open = stretches.at(-1);
+      if (way && open?.way === way && open.to === segment) open.to += 1;
+      else if (way) stretches.push({ from: segment, to: segment + 1, way });
+    }
+    return stretches;
+  }
+
+  return { stretchesOf, waysNear };
+}

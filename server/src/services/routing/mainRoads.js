@@ -1,0 +1,25 @@
+import { sumOf } from '#core';
+import { indexSegments } from './segments.js';
+
+const MOST_ROADS = 3;
+const LEAST_SHARE = 0.05;
+
+/** The names of a map's main roads, and which of them each segment carries. */
+export function indexRoadNames(roads) {
+  const names = [...new Set(roads.map(({ name }) => name))];
+  const numbers = new Map(names.map((name, number) => [name, number]));
+  return { names, segments: indexSegments(roads, ({ name }) => numbers.get(name)) };
+}
+
+/** The roads that carry most of some legs, in driving order. */
+export function mainRoadsOf(legs) {
+  const kmOn = new Map();
+  for (const { sampledRoads, km } of legs) {
+    for (const name of sampledRoads.filter(Boolean))
+      kmOn.set(name, (kmOn.get(name) ?? 0) + km / sampledRoads.length);
+  }
+  const leastKm = LEAST_SHARE * sumOf(legs, ({ km }) => km);
+  const names = [...kmOn.keys()].filter((name) => kmOn.get(name) >= leastKm);
+  const longest = names.toSorted((a, b) => kmOn.get(b) - kmOn.get(a)).slice(0, MOST_ROADS);
+  return names.filter((name) => longest.includes(name));
+}
