@@ -73,6 +73,14 @@ export function useDrive(id) {
   return { drive: value, loading, error };
 }
 
+/** Several drives with their tracks, by their `ids` joined with commas. */
+export function useDrives(ids) {
+  const { value, loading, error } = useLoaded(
+    useCallback(() => Promise.all(ids.split(',').map(loadDrive)), [ids]),
+  );
+  return { drives: value ?? NO_DRIVES, loading, error };
+}
+
 /** A drive's `syncState`: local until the server has it, conflict while a lost version of it is kept. */
 export const useDriveSyncState = (id) =>
   useReplica(({ queue, lost }) => {

@@ -8,6 +8,7 @@ export const ICONS = {
   close: 'M6 6l12 12M18 6 6 18',
   copy: 'M9 9h11v11H9ZM5 15H4V4h11v1',
   crop: 'M7 3v14h14M3 7h14v14',
+  cut: 'M6 3a3 3 0 1 0 0 6 3 3 0 0 0 0-6ZM6 15a3 3 0 1 0 0 6 3 3 0 0 0 0-6ZM8.4 7.9 20 18M8.4 16.1 20 6',
   down: 'M5 9l7 7 7-7',
   download: 'M12 4v11M7.5 11l4.5 4.5 4.5-4.5M5 20h14',
   edit: 'M4 20l1-4.5L16.5 4 20 7.5 8.5 19ZM14 6.5l3.5 3.5',
