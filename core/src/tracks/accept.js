@@ -1,7 +1,8 @@
 import { metresBetween } from '../basics/geo.js';
 import { SHORTEST_STEP_M } from './distance.js';
 import { canReach, isUsableFix } from './plausible.js';
-import { mostShiftM, samePlace, settledTip } from './settle.js';
+import { samePlace, settledTip } from './settle.js';
+import { mostShiftM } from './straighten.js';
 
 const KEEP_AFTER_MS = 5000;
 const JUMP_BELIEVED_AFTER_MS = 15_000;
@@ -75,6 +76,23 @@ function append(points, fix, breaks) {
 }
 
 /**
+ * Removes the points from index `from` on, and gives them as fixes to be judged again after a late
+ * one. They borrow its accuracy. One that was `held` has no place of its own, and follows the track.
+ */
+function takeBack(points, from, { accuracy, resumedAt }) {
+  const taken = points.splice(from);
+  return taken.map((point, index) => {
+    const before = taken[index - 1] ?? points.at(-1);
+    return {
+      ...point,
+      accuracy,
+      held: before && samePlace(before, point),
+      afterBreak: before && point.resumed && !spansBreak(resumedAt, before, point),
+    };
+  });
+}
+
+/**
  * Adds raw fixes to `points` in place, and returns how many leading points stayed as they were.
  * `resumedAt` holds the times at which recording went on after a pause.
  */
@@ -84,20 +102,18 @@ export function extendTrack(points, fixes, resumedAt = []) {
   const [start] = points;
   const earliest = news.reduce((least, { t }) => Math.min(least, t), Infinity);
   const kept = countUpTo(points, earliest);
-  const later = points.splice(kept);
-  const otherBreaks = later.filter((point, index) => {
-    const before = later[index - 1] ?? points.at(-1);
-    return point.resumed && before && !spansBreak(resumedAt, before, point);
-  });
-  const breaks = resumedAt.concat(otherBreaks.map(({ t }) => t));
-  for (const fix of later.concat(news).sort((a, b) => a.t - b.t)) append(points, fix, breaks);
+  const later = takeBack(points, kept, { accuracy: news[0].accuracy, resumedAt });
+  const breaks = resumedAt.concat(later.filter(({ afterBreak }) => afterBreak).map(({ t }) => t));
+  for (const fix of later.concat(news).sort((a, b) => a.t - b.t)) {
+    append(points, fix.held ? { ...fix, ...points.at(-1), t: fix.t } : fix, breaks);
+  }
   return points[0] === start ? Math.max(0, kept - 1) : 0;
 }
 
 /** The track after these raw fixes, which may come in any order or twice over. */
 export function acceptFixes(points, fixes) {
   const track = points.slice();
-  const resumedAt = fixes.filter(({ resumed }) => resumed).map(({ t }) => t);
+  const resumedAt = fixes.filter((fix) => fix?.resumed).map(({ t }) => t);
   extendTrack(track, fixes, resumedAt);
   return track;
 }

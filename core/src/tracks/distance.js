@@ -11,6 +11,7 @@ export const SHORTEST_STEP_M = 20;
 export function createOdometer() {
   let anchor = null;
   let previous = null;
+  let frozenSince = 0;
   let toAnchor = 0;
   let beyond = 0;
 
@@ -23,14 +24,15 @@ export function createOdometer() {
   function advance(point, next) {
     if (point.resumed) previous = null;
     if (!isPosition(point)) return;
-    if (previous) {
-      const step = metresBetween(previous, point);
-      if (isDrivable(step, point.t - previous.t)) {
-        beyond = Math.max(beyond, previous === anchor ? step : metresBetween(anchor, point));
-        if (beyond >= SHORTEST_STEP_M) restartAt(point);
-      } else if (next && canReach(previous, next)) return;
-      else restartAt(point);
+    const step = previous ? metresBetween(previous, point) : Infinity;
+    const jumps = previous && !isDrivable(step, point.t - previous.t);
+    if (jumps && next && canReach(previous, next)) return;
+    // In a tunnel some receivers repeat their last position, and then catch up at once.
+    if (isDrivable(step, point.t - frozenSince)) {
+      beyond = Math.max(beyond, previous === anchor ? step : metresBetween(anchor, point));
+      if (beyond >= SHORTEST_STEP_M) restartAt(point);
     } else restartAt(point);
+    if (step > 0) frozenSince = point.t;
     previous = point;
   }
 
@@ -47,3 +49,10 @@ export function cumulativeKm(points) {
 }
 
 export const trackDistanceKm = (points) => cumulativeKm(points).at(-1) ?? 0;
+
+/** The time from the first point to the last, less its breaks. */
+export const drivenMs = (points) =>
+  points.reduce(
+    (ms, { t, resumed }, index) => (index === 0 || resumed ? ms : ms + t - points[index - 1].t),
+    0,
+  );

@@ -13,8 +13,8 @@ export const isPosition = ({ lat, lng }) =>
 
 /** iOS marks an invalid fix by a negative accuracy. A file's points have none, and pass. */
 export const isUsableFix = (fix) =>
+  Number.isFinite(fix?.t) &&
   isPosition(fix) &&
-  Number.isFinite(fix.t) &&
   !(fix.accuracy > WORST_ACCURACY_M || fix.accuracy < 0);
 
 /** Whether a car could cover this much in this time, allowing for one fix's error. */
