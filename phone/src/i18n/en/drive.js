@@ -1,5 +1,3 @@
-import { km } from '../format';
-
 const twoDigits = (value) => String(Math.floor(value) % 60).padStart(2, '0');
 
 export default {
@@ -19,13 +17,14 @@ export default {
   tollsPassed: 'Tolls passed',
   noTolls: 'None yet. Tolls are found on this device, with no connection.',
   map: 'Map of the drive',
-  extent: (distanceKm, more) => [km(distanceKm), ...more].filter(Boolean).join(' · '),
+  joined: (...parts) => parts.filter(Boolean).join(' · '),
   idle: {
     title: 'No drive is being recorded',
     message: 'Start one before you set off. Its route, tolls and cost become a receipt.',
   },
   needsVehicle: 'Add a vehicle before you start a drive.',
-  unknownVehicle: 'That link’s vehicle is no longer here. Copy the link again from Settings.',
+  unknownVehicle:
+    'That link’s vehicle is gone, so your usual one is used. Copy a new link from Settings.',
   alreadyRecording: 'A drive is already being recorded.',
   notRecording: 'No drive is being recorded.',
   nothingRecorded: 'No position was found, so there is no drive to save.',
