@@ -5,15 +5,20 @@ const TYPICAL = { fuel: 12, charge: 6 };
 
 const FALLBACKS = ['measured', 'dashboard', 'shared', 'typical'];
 
-/** One source's km per litre or kWh, or null. `measure` is called only if the log is needed. */
-export function figureFrom(source, { type, kmPerL, kmPerKwh, sharedProfile }, kind, measure) {
+export const dashboardFigure = ({ kmPerL, kmPerKwh }, kind) =>
+  kind === 'fuel' ? kmPerL : kmPerKwh;
+
+/** A profile adopted for another fuel stays with the vehicle, unused. */
+export const adoptedProfile = ({ type, sharedProfile }) =>
+  sharedProfile?.type === type ? sharedProfile : null;
+
+function figureFrom(source, vehicle, kind, measure) {
   if (source === 'measured') return measure().recent;
-  if (source === 'typical') return TYPICAL[kind];
-  if (source === 'shared')
-    return sharedProfile && sharedProfile.type === type ? sharedProfile.kmPerL : null;
-  return (kind === 'fuel' ? kmPerL : kmPerKwh) ?? null;
+  if (source === 'shared') return adoptedProfile(vehicle)?.kmPerL;
+  return source === 'typical' ? TYPICAL[kind] : dashboardFigure(vehicle, kind);
 }
 
+/** `measure` is called only if the log is needed. */
 export function firstFigure(vehicle, kind, measure) {
   for (const effSource of new Set([vehicle.effSource ?? 'dashboard', ...FALLBACKS])) {
     const kmPerUnit = figureFrom(effSource, vehicle, kind, measure);

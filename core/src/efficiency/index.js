@@ -1,3 +1,12 @@
-export { efficiencyInUse } from './inUse.js';
-export { measureEfficiency, measureVehicle, vouchFor } from './measure.js';
+export * from './entryForm.js';
+export * from './files/merge.js';
+export * from './files/read.js';
+export { LARGEST_LOG_FILE } from './files/table.js';
+export * from './files/write.js';
+export { adoptedProfile, dashboardFigure, efficiencyInUse } from './inUse.js';
+export { isUnlikely, measureEfficiency, measureVehicle, vouchFor } from './measure.js';
+export * from './profiles.js';
+export * from './review.js';
 export { PROFILE_TYPES, VEHICLE_TYPES } from './schemas.js';
+export { clashingEntry } from './sequence.js';
+export * from './vehicleForm.js';

@@ -12,7 +12,7 @@ const SPANS_TO_KNOW_USUAL = 3;
 const LIKELY = { fuel: [4, 35], charge: [2.5, 12] };
 
 /** Whether few cars do this many km on a litre or a kWh. */
-export const isUnlikely = (kmPerUnit, kind) =>
+export const isUnlikely = ({ kmPerUnit, kind }) =>
   kmPerUnit < LIKELY[kind][0] || kmPerUnit > LIKELY[kind][1];
 
 export const kindOfEntry = (entry) => entry.kind ?? 'fuel';
@@ -100,4 +100,4 @@ export function measureVehicle(vehicle, logs, kind) {
 }
 
 /** A span's last entry, marked so that the span is not queried again while its figure stands. */
-export const vouchFor = ({ to, kmPerUnit }) => ({ ...to, vouchedFor: kmPerUnit });
+export const vouchFor = (entry, { kmPerUnit }) => ({ ...entry, vouchedFor: kmPerUnit });

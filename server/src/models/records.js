@@ -15,10 +15,11 @@ export const findByKeys = (db, userId, keys) =>
 export const findBetween = (db, userId, after, upTo) =>
   findRows(db, of(userId, gt(records.seq, after), lte(records.seq, upTo)));
 
+export const findOfType = async (db, userId, type) =>
+  (await findRows(db, of(userId, eq(records.type, type)))).map(({ record }) => record);
+
 export const findSettings = async (db, userId) =>
-  settingsOf(
-    (await findRows(db, of(userId, eq(records.type, 'setting')))).map(({ record }) => record),
-  );
+  settingsOf(await findOfType(db, userId, 'setting'));
 
 export const findSizesAfter = (db, userId, after, limit) =>
   db
@@ -29,18 +30,16 @@ export const findSizesAfter = (db, userId, after, limit) =>
     .limit(limit);
 
 const insertRows = (db, userId, rows) =>
-  db
-    .insert(records)
-    .values(
-      rows.map((row) => ({
-        userId,
-        key: keyOf(row),
-        type: row.type,
-        body: JSON.stringify(row.record),
-        revisions: row.revisions,
-        seq: row.seq,
-      })),
-    );
+  db.insert(records).values(
+    rows.map((row) => ({
+      userId,
+      key: keyOf(row),
+      type: row.type,
+      body: JSON.stringify(row.record),
+      revisions: row.revisions,
+      seq: row.seq,
+    })),
+  );
 
 export async function putRows(db, userId, rows) {
   if (rows.length === 0) return;

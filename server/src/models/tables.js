@@ -1,6 +1,7 @@
 import {
   bigint,
   date,
+  doublePrecision,
   index,
   integer,
   pgTable,
@@ -87,4 +88,21 @@ export const usageCounts = pgTable(
   'usage_counts',
   { day: date('day').notNull(), event: text('event').notNull(), count: sequence('count') },
   (table) => [primaryKey({ columns: [table.day, table.event] })],
+);
+
+/** One driver's measured km/L for one model. The user and vehicle are kept only to withdraw it. */
+export const profileSamples = pgTable(
+  'profile_samples',
+  {
+    userId: owner(),
+    vehicleId: text('vehicle_id').notNull(),
+    modelKey: text('model_key').notNull(),
+    type: text('type').notNull(),
+    makeModel: text('make_model').notNull(),
+    kmPerL: doublePrecision('km_per_l').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.modelKey, table.type, table.userId] }),
+    index('profile_samples_by_user').on(table.userId),
+  ],
 );

@@ -10,6 +10,7 @@ import {
 } from '../../models/records.js';
 import { lockUser } from '../../models/users.js';
 import { accountDeleted } from '../accounts/sessions.js';
+import { withdrawLapsedSamples } from '../profiles.js';
 import { digest } from '../secrets.js';
 
 /** A change that names no revision gets one from its content, so that sending it twice is harmless. */
@@ -77,6 +78,11 @@ async function store(tx, userId, changes) {
     if (bonded.has(keys[0])) await bondRows(tx, userId, keys, { bond: randomUUID(), seq });
   }
   if (news.length > 0) await addMark(tx, userId, news.at(-1).seq);
+  await withdrawLapsedSamples(
+    tx,
+    userId,
+    rulings.flatMap(({ writes }) => writes),
+  );
   return rulings.flatMap(({ stored }) => stored);
 }
 

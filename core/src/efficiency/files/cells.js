@@ -1,0 +1,56 @@
+import { foldText } from '../../basics/text.js';
+
+export const KM_IN = { km: 1, mi: 1.609344 };
+export const UNITS_IN = { L: 1, usGal: 3.785411784, ukGal: 4.54609, kWh: 1 };
+
+const UNIT_NAMES = Object.entries({
+  km: /\b(kms?|kilomet(er|re)s?)\b|км/,
+  mi: /\b(mi|miles?|millas|milhas)\b|мил/,
+  kWh: /\bkwh\b|квт/,
+  ukGal: /\b(uk|imp|imperial) ?gal|\bgal\w* (uk|imp)/,
+  usGal: /\bus ?gal|\bgal\w* us\b/,
+  gal: /\bgal(s|l?on\w*)?\b|гал/,
+  L: /\b(l|lt|ltrs?|lit(re|er|ro)s?)\b|(^| )л( |$)/,
+});
+
+/** Plain lower-case words, whether they came as `Price/L`, `price_per_l` or `PricePerL`. */
+export const wordsOf = (text) =>
+  foldText(text.replace(/kwh/gi, ' kwh ').replace(/([a-z])([A-Z])/g, '$1 $2'))
+    .replaceAll('/', ' per ')
+    .replaceAll('₱', ' php ')
+    .replace(/[^a-z0-9а-я]+/g, ' ')
+    .trim();
+
+/** The units that a heading or a cell names. Plain `gal` is either gallon. */
+export function unitsNamedIn(text) {
+  const words = wordsOf(text);
+  return UNIT_NAMES.filter(([, pattern]) => pattern.test(words)).map(([unit]) => unit);
+}
+
+const PLAIN_NUMBER = /^(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+const NUMBER_IN_CELL = /^([^\d.,-]*)(\d(?:[\d.,]*\d)?(?:e[+-]?\d+)?|[.,]\d+)(\D*)$/i;
+const GROUPED = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
+
+/**
+ * A cell's number, with the text `before` and `after` it, or null. `44,663` can be read two ways:
+ * as its `value` with a decimal mark, and as `thousands`. The caller knows which is possible.
+ */
+export function numberIn(cell) {
+  const [, before, digits, after] = NUMBER_IN_CELL.exec(cell.replace(/[\s'’]/g, '')) ?? [];
+  if (!digits) return null;
+  const [, whole, , fraction = 0] = GROUPED.exec(digits) ?? [];
+  const grouped = whole && Number(`${whole.replace(/\D/g, '')}.${fraction}`);
+  const pointed = digits.replace(',', '.');
+  if (!PLAIN_NUMBER.test(pointed)) return grouped ? { before, value: grouped, after } : null;
+  return { before, value: Number(pointed), thousands: grouped, after };
+}
+
+const YES = /^(1(\.0+)?|true|t|yes|y|x|✓|✔|oo|si|sim|ja|oui|tak|ano|da|evet|igen|ya|да|так)$/;
+const NO = /^(|-|0(\.0+)?|false|no|n|hindi|nao|nein|non|nie|ne|nee|nej|nu|hayır|nem|tidak|нет|ні)$/;
+
+/** True or false, or undefined for a word that is neither. A blank is a box not ticked. */
+export function flagIn(cell) {
+  const word = foldText(cell).replace(',', '.');
+  if (YES.test(word)) return true;
+  return NO.test(word) ? false : undefined;
+}

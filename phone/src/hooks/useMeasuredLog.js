@@ -1,0 +1,12 @@
+import { measureVehicle } from '@fueltoll/core';
+import { useMemo } from 'react';
+import { useVehicleLogs } from '../stores/vehicles';
+
+/** A vehicle's fuel or charge log with its measurement, as it would be without the entry `withoutId`. */
+export default function useMeasuredLog({ id, type, evShare }, kind, withoutId) {
+  const logs = useVehicleLogs(id);
+  return useMemo(() => {
+    const entries = logs.filter((entry) => entry.id !== withoutId);
+    return measureVehicle({ type, evShare }, entries, kind);
+  }, [type, evShare, logs, kind, withoutId]);
+}

@@ -1,0 +1,28 @@
+import LinkRow from '../../components/LinkRow';
+import ListCard from '../../components/ListCard';
+import Words from '../../components/Words';
+import text from '../../i18n';
+import { restoreVehicle, useDeletedVehicles } from '../../stores/vehicles';
+
+export default function DeletedVehicles() {
+  const deleted = useDeletedVehicles();
+  if (deleted.length === 0) return null;
+  return (
+    <>
+      <Words kind="label" tone="quiet">
+        {text.vehicles.deletion.list}
+      </Words>
+      <ListCard>
+        {deleted.map((vehicle) => (
+          <LinkRow
+            key={vehicle.id}
+            icon="undo"
+            tone="quiet"
+            title={text.vehicles.deletion.restore(vehicle.name)}
+            onPress={() => restoreVehicle(vehicle)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

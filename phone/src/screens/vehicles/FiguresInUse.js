@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import Row from '../../components/Row';
+import Stack from '../../components/Stack';
+import Words from '../../components/Words';
+import text from '../../i18n';
+import { pesos } from '../../i18n/format';
+
+export default function FiguresInUse({ lines, per100Km }) {
+  return (
+    <Row gap="md" style={styles.row}>
+      <Stack grow gap="sm">
+        {lines.map((line) => (
+          <Stack key={line.kind} gap="none">
+            <Words kind="title" plain>
+              {text.vehicles.figure(line)}
+            </Words>
+            <Words kind="small" tone={line.effSource === 'typical' ? 'caution' : 'quiet'}>
+              {text.costs.effSources[line.effSource]}
+            </Words>
+          </Stack>
+        ))}
+      </Stack>
+      {per100Km !== null && (
+        <Stack gap="none" style={styles.cost}>
+          <Words kind="title" plain>
+            {pesos(per100Km)}
+          </Words>
+          <Words kind="small" tone="quiet">
+            {text.vehicles.per100Km}
+          </Words>
+        </Stack>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  cost: { maxWidth: '50%', alignItems: 'flex-end' },
+});

@@ -1,0 +1,36 @@
+import { dashboardFigure, isUnlikely } from '@fueltoll/core';
+import Card from '../../../components/Card';
+import Bound from '../../../components/form/Bound';
+import Segments from '../../../components/Segments';
+import text from '../../../i18n';
+
+export default function DashboardField({ editing: { form, draft }, kind }) {
+  const words = text.vehicles.dashboard;
+  const per100 = draft.showsPer100[kind];
+  const line = { kind, kmPerUnit: dashboardFigure(draft, kind) };
+
+  function hint() {
+    if (line.kmPerUnit && isUnlikely(line)) return words.unlikely(line);
+    if (line.kmPerUnit && per100) return words.equals(line);
+    return draft.type === 'phev' ? words.hybridHints[kind] : words.hint;
+  }
+
+  return (
+    <Card>
+      <Bound
+        form={form}
+        name={`${kind}Figure`}
+        label={words.label(kind, per100)}
+        hint={hint()}
+        inputMode="decimal"
+      />
+      <Bound
+        form={form}
+        name={`${kind}Per100`}
+        as={Segments}
+        label={words.units(kind)}
+        options={[false, true].map((value) => ({ value, title: words.unit(kind, value) }))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { gradesFor, kindsOfType } from '@fueltoll/core';
+import Bound from '../../../components/form/Bound';
+import PickerField from '../../../components/form/PickerField';
+import RegionPrompt from '../../../components/prices/RegionPrompt';
+import text from '../../../i18n';
+
+export default function PriceFields({ editing: { form, draft, change }, lines }) {
+  const { grade, electricity } = text.vehicles;
+  const standIn = lines.find(
+    ({ kind, priceBasis }) => kind === 'charge' && priceBasis !== 'vehicle',
+  );
+  return (
+    <>
+      {draft.grade && (
+        <PickerField
+          label={grade}
+          options={gradesFor(draft.type).map((value) => ({ value, title: value }))}
+          value={draft.grade}
+          onChange={(value) => change('grade', value)}
+        />
+      )}
+      {kindsOfType(draft.type).includes('charge') && (
+        <Bound
+          form={form}
+          name="elecPricePerKwh"
+          label={electricity.label}
+          hint={standIn && electricity.meanwhile(standIn)}
+          inputMode="decimal"
+        />
+      )}
+      <RegionPrompt rates={lines} />
+    </>
+  );
+}

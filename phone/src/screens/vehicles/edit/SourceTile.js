@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import Row from '../../../components/Row';
+import Stack from '../../../components/Stack';
+import Tile from '../../../components/Tile';
+import Words from '../../../components/Words';
+import text from '../../../i18n';
+import { number, pesos } from '../../../i18n/format';
+
+/** One source's figures and what 100 km costs by them, or else what it `needs`. */
+export default function SourceTile({ source, figures, per100Km, needs, style, ...tile }) {
+  const words = text.vehicles;
+  const known = figures.length > 0;
+  return (
+    <Tile
+      title={words.sources[source].title}
+      detail={known ? null : needs}
+      style={[styles.tile, style]}
+      {...tile}
+    >
+      {figures.map(({ kind, kmPerUnit }) => (
+        <Row key={kind} wrap gap="none" style={styles.figure}>
+          <Words kind="title" plain>
+            {number(kmPerUnit, 1)}
+          </Words>
+          <Words kind="small" tone="quiet">
+            {words.kmPer(kind)}
+          </Words>
+        </Row>
+      ))}
+      {known && (
+        <Stack gap="none" style={styles.cost}>
+          {per100Km !== null && <Words kind="strong">{pesos(per100Km)}</Words>}
+          <Words kind="small" tone="quiet">
+            {per100Km === null ? words.noPrice : words.per100Km}
+          </Words>
+        </Stack>
+      )}
+    </Tile>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, padding: 10 },
+  figure: { alignItems: 'baseline', columnGap: 3 },
+  cost: { marginTop: 'auto' },
+});

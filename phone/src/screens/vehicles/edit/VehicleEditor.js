@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import Button from '../../../components/Button';
+import Bound from '../../../components/form/Bound';
+import ListCard from '../../../components/ListCard';
+import Page from '../../../components/Page';
+import ToggleRow from '../../../components/ToggleRow';
+import useEfficiency from '../../../hooks/useEfficiency';
+import useLeaveGuard from '../../../hooks/useLeaveGuard';
+import useVehicleForm from '../../../hooks/useVehicleForm';
+import text from '../../../i18n';
+import { showDone } from '../../../services/toasts';
+import { ask } from '../../../stores/questions';
+import { deleteVehicle, restoreVehicle, useDefaultVehicle } from '../../../stores/vehicles';
+import EfficiencyFields from './EfficiencyFields';
+import PriceFields from './PriceFields';
+import TypeTiles from './TypeTiles';
+
+export default function VehicleEditor({ vehicle }) {
+  const navigation = useNavigation();
+  const words = text.vehicles;
+  const usual = useDefaultVehicle();
+  const editing = useVehicleForm(vehicle);
+  const { form, draft, saveThen } = editing;
+  const review = useEfficiency(draft);
+  const leave = useLeaveGuard(editing.changed);
+
+  const openLog = (kind) =>
+    saveThen(({ id }) => {
+      navigation.setParams({ id });
+      navigation.navigate('Log', { vehicleId: id, kind });
+    });
+
+  async function remove() {
+    if (!(await ask(words.deletion.question(vehicle.name)))) return;
+    leave();
+    await deleteVehicle(vehicle);
+    showDone(words.deletion.done(vehicle.name), { undo: () => restoreVehicle(vehicle) });
+  }
+
+  return (
+    <Page
+      title={vehicle ? words.edit : words.add}
+      footer={
+        <Button kind="main" title={text.common.save} onPress={() => saveThen(() => leave())} />
+      }
+    >
+      <Bound form={form} name="name" {...words.name} autoCapitalize="words" />
+      <Bound form={form} name="type" as={TypeTiles} />
+      {draft.type === 'phev' && (
+        <Bound form={form} name="evPercent" {...words.evPercent} inputMode="decimal" />
+      )}
+      <EfficiencyFields editing={editing} review={review} onOpenLog={openLog} />
+      <PriceFields editing={editing} lines={review.lines} />
+      {usual && usual.id !== vehicle?.id && (
+        <ListCard>
+          <Bound form={form} name="makeDefault" as={ToggleRow} {...words.makeDefault} />
+        </ListCard>
+      )}
+      {vehicle && (
+        <Button kind="danger" icon="trash" title={words.deletion.action} onPress={remove} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,53 @@
+import Bound from '../../../components/form/Bound';
+import DayField from '../../../components/form/DayField';
+import ListCard from '../../../components/ListCard';
+import Row from '../../../components/Row';
+import ToggleRow from '../../../components/ToggleRow';
+import Words from '../../../components/Words';
+import useToday from '../../../hooks/useToday';
+import text from '../../../i18n';
+import EntryPreview from './EntryPreview';
+
+export default function EntryFields({ name, editing, others, isNew }) {
+  const { form, preview, workedOut, typeFigure } = editing;
+  const words = { ...text.logs.form, ...text.logs[others.kind] };
+  const latest = isNew && others.sound.at(-1);
+
+  const figure = (field, props) => (
+    <Bound
+      form={form}
+      name={field}
+      label={words[field]}
+      inputMode="decimal"
+      selectTextOnFocus={field === workedOut}
+      onChange={(typed) => typeFigure(field, typed)}
+      {...props}
+    />
+  );
+
+  return (
+    <>
+      <Words kind="heading">{name}</Words>
+      <Bound
+        form={form}
+        name="odometerKm"
+        label={words.odometer}
+        hint={latest && words.lastOdometer(latest)}
+        inputMode="numeric"
+        autoFocus={isNew}
+        {...(preview?.other && { error: words[preview.outcome](preview) })}
+      />
+      <Row gap="md">
+        {figure('amount', { grow: true })}
+        {figure('pricePerUnit', { grow: true })}
+      </Row>
+      {figure('total', { hint: workedOut ? words.workedOut(words[workedOut]) : words.anyTwo })}
+      <EntryPreview preview={preview} log={others} />
+      <ListCard>
+        <Bound form={form} name="full" as={ToggleRow} {...words.full} />
+        <Bound form={form} name="missedBefore" as={ToggleRow} {...words.missed} />
+      </ListCard>
+      <Bound form={form} name="date" as={DayField} label={words.date} latest={useToday()} />
+    </>
+  );
+}

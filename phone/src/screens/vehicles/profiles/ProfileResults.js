@@ -1,0 +1,40 @@
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import LinkRow from '../../../components/LinkRow';
+import ListCard from '../../../components/ListCard';
+import Loading from '../../../components/Loading';
+import Notice from '../../../components/Notice';
+import Words from '../../../components/Words';
+import text from '../../../i18n';
+import { useProfileSearch } from '../../../stores/profiles';
+
+export default function ProfileResults({ query, type, onAdopt }) {
+  const words = text.profiles;
+  const { data: profiles = [], error, loading, retry } = useProfileSearch(query, type);
+  if (loading && profiles.length === 0) return <Loading />;
+  if (error) {
+    return (
+      <Notice tone="caution" {...(error.unreachable ? words.offline : { message: error.message })}>
+        <Button title={text.common.retry} onPress={retry} />
+      </Notice>
+    );
+  }
+  if (profiles.length === 0)
+    return <EmptyState emoji="👥" {...(query ? words.noMatch(query) : words.none(type))} />;
+  return (
+    <ListCard>
+      {profiles.map((profile) => (
+        <LinkRow
+          key={profile.id}
+          title={profile.makeModel}
+          detail={words.basis(profile)}
+          onPress={() => onAdopt(profile)}
+        >
+          <Words kind="heading" plain>
+            {words.figure(profile)}
+          </Words>
+        </LinkRow>
+      ))}
+    </ListCard>
+  );
+}

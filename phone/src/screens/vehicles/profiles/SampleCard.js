@@ -1,0 +1,21 @@
+import { makeModelOf, modelForm } from '@fueltoll/core';
+import Card from '../../../components/Card';
+import FigureLine from '../../../components/FigureLine';
+import Words from '../../../components/Words';
+import text from '../../../i18n';
+
+/** Exactly what other drivers would see. */
+export default function SampleCard({ typed, type, kmPerL }) {
+  const words = text.profiles.publish;
+  const { value: name, error } = modelForm.validate(typed);
+  return (
+    <Card title={words.sent}>
+      <FigureLine name={words.makeModel} figure={error ? words.notNamed : makeModelOf(name)} />
+      <FigureLine name={words.fuel} figure={text.vehicles.types[type].title} />
+      <FigureLine name={words.measured} figure={text.profiles.figure({ kmPerL })} />
+      <Words kind="small" tone="quiet">
+        {words.privacy}
+      </Words>
+    </Card>
+  );
+}

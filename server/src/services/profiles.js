@@ -1,0 +1,73 @@
+import { makeModelOf, measureVehicle, modelKey, Refusal, sampleOf } from '#core';
+import { dropSamplesOf, findProfiles, findSamplesOf, putSample } from '../models/profiles.js';
+import { findOfType, findSettings } from '../models/records.js';
+import { lockUser } from '../models/users.js';
+import { accountDeleted } from './accounts/sessions.js';
+
+const MOST_RESULTS = 25;
+const MOST_SAMPLES_A_USER = 10;
+
+export const searchProfiles = (db, { q, type }) =>
+  findProfiles(db, { type, keyParts: q.split(/\s+/).map(modelKey) }, MOST_RESULTS);
+
+export async function profileById(db, id) {
+  const [, type, key] = /^([a-z]+)-([a-z0-9]+)$/.exec(id) ?? [];
+  const [profile] = key ? await findProfiles(db, { type, key }, 1) : [];
+  if (!profile) throw new Refusal('no_profile', 'No driver shares this model.', { status: 404 });
+  return profile;
+}
+
+const notSynced = () =>
+  new Refusal('not_synced', 'The synced log does not give that figure. Sync, then try again.', {
+    status: 409,
+  });
+
+/** The server measures the vehicle itself, so that no figure can simply be typed in. */
+async function measuredSample(tx, userId, vehicleId) {
+  const vehicle = (await findOfType(tx, userId, 'vehicle')).find(({ id }) => id === vehicleId);
+  if (!vehicle || vehicle.deletedAt) throw notSynced();
+  const logs = (await findOfType(tx, userId, 'log')).filter((log) => log.vehicleId === vehicleId);
+  const { kmPerL, obstacle } = sampleOf(vehicle, measureVehicle(vehicle, logs, 'fuel'));
+  if (obstacle) throw new Refusal(obstacle.code, obstacle.message, { status: 422 });
+  return { type: vehicle.type, kmPerL };
+}
+
+/** `kmPerL` is the figure that the driver was shown. No other is published. */
+export const publishSample = (db, userId, { vehicleId, kmPerL, ...name }) =>
+  db.transaction(async (tx) => {
+    // Sync takes the same lock, so a sample cannot slip in behind a withdrawal.
+    if (!(await lockUser(tx, userId))) throw accountDeleted();
+    if (!(await findSettings(tx, userId)).contributeOn) {
+      throw new Refusal('contributions_off', 'Turn on community contributions to publish.', {
+        status: 403,
+      });
+    }
+    const measured = await measuredSample(tx, userId, vehicleId);
+    if (measured.kmPerL !== kmPerL) throw notSynced();
+    const makeModel = makeModelOf(name);
+    await putSample(tx, {
+      userId,
+      vehicleId,
+      makeModel,
+      modelKey: modelKey(makeModel),
+      ...measured,
+    });
+    if ((await findSamplesOf(tx, userId)).length > MOST_SAMPLES_A_USER) {
+      throw new Refusal(
+        'too_many_samples',
+        `One account can publish ${MOST_SAMPLES_A_USER} models. Withdraw one first.`,
+      );
+    }
+    return { vehicleId, makeModel, kmPerL };
+  });
+
+/** Withdraws what these newly stored sync changes take away the consent for, or the vehicle of. */
+export async function withdrawLapsedSamples(tx, userId, changes) {
+  const endsConsent = ({ type, record }) =>
+    type === 'setting' && record.id === 'contributeOn' && (record.deletedAt || !record.value);
+  const deletedVehicles = changes
+    .filter(({ type, record }) => type === 'vehicle' && record.deletedAt)
+    .map(({ record }) => record.id);
+  if (changes.some(endsConsent)) await dropSamplesOf(tx, userId);
+  else if (deletedVehicles.length > 0) await dropSamplesOf(tx, userId, deletedVehicles);
+}
