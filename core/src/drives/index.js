@@ -1,4 +1,8 @@
+export { correctEnergy, fillMissingPrices, rateFor, shownFigures } from './correctEnergy.js';
+export { crossingForm, energyForm, noteForm, splitForm } from './forms.js';
 export { driveToGpx } from './gpx.js';
 export { itemiseDrive } from './itemise.js';
-export { driveSchema, LONGEST_DRIVE_NOTE, MOST_TRACK_POINTS } from './schemas.js';
-export { settleDrive } from './settle.js';
+export { createRecorder, isPaused, recordedMs, stillDrivingAt } from './recorder.js';
+export { driveSchema, LONGEST_DRIVE_NOTE, MOST_SPLIT_ROWS, MOST_TRACK_POINTS } from './schemas.js';
+export { settleDrive, splitDrive } from './settle.js';
+export { defaultSplitLabel } from './split.js';

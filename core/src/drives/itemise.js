@@ -1,35 +1,39 @@
-import { splitEvenly, toCentavos } from '../basics/money.js';
-import { costOfUnits } from '../costs/trip.js';
+import { splitByWeights, splitEvenly, subtractPesos, toCentavos } from '../basics/money.js';
+import { costOfUnits, tollTotalOf, totalsOf } from '../costs/trip.js';
+import { asFirstPriced } from './original.js';
 
 /** The price that gives this cost, which is the stated one unless the two disagree. */
 const priceGiving = (cost, units, stated = null) =>
   cost == null || !units || costOfUnits(units, stated) === cost ? stated : cost / units;
 
-function wholeLine({ distanceKm, fuelUnits, unitPrice = null, fuelCost = null, original }, kind) {
+function wholeLine({ distanceKm, fuelUnits, unitPrice, fuelCost, original }, kind) {
   const units = fuelUnits ?? (fuelCost != null && unitPrice ? fuelCost / unitPrice : null);
-  const price = { unitPrice, priceBasis: 'recorded', priceDate: null };
+  const priced = ({ fuelCost: cost, priceDate = null }) => ({
+    unitPrice: priceGiving(cost, units, unitPrice),
+    priceBasis: 'recorded',
+    priceDate,
+  });
   return {
     kind,
     share: 1,
     kmPerUnit: units ? distanceKm / units : null,
     effSource: 'recorded',
-    ...price,
+    ...priced({ fuelCost }),
     units,
     cost: fuelCost,
-    ...(original && {
-      original: {
-        ...price,
-        unitPrice: priceGiving(original.fuelCost, units, unitPrice),
-        priceDate: original.priceDate ?? null,
-      },
-    }),
+    ...(original && { original: priced(original) }),
   };
 }
 
-function wholeTolls({ tollTotal, original }) {
-  if (!tollTotal) return [];
-  const before = original && { original: { fare: original.tollTotal } };
-  return [{ id: 'all', expressway: null, fare: tollTotal, basis: 'user', ...before }];
+const wholeTolls = ({ tollTotal }) =>
+  tollTotal ? [{ id: 'all', expressway: null, fare: tollTotal, basis: 'user' }] : [];
+
+function withOriginalFares(crossings, { tollTotal }) {
+  const weights = crossings.map(({ fare }) => fare ?? 0);
+  return crossings.map((crossing, index) => ({
+    ...crossing,
+    original: { fare: splitByWeights(tollTotal, weights)[index] },
+  }));
 }
 
 function weightsOf(split, total) {
@@ -39,13 +43,29 @@ function weightsOf(split, total) {
   return isEven ? null : split.map(({ amount }) => toCentavos(amount));
 }
 
-/** The sync API takes drives that have sums and no lines. This gives one the lines that add up to them. */
+function fuelCostOf({ fuelCost, total = 0 }, crossings) {
+  const unexplained = subtractPesos(total, tollTotalOf(crossings));
+  return fuelCost ?? (unexplained > 0 ? unexplained : null);
+}
+
+/**
+ * The sync API takes drives that have sums and no lines, or sums that their lines do not add up to.
+ * This gives such a drive lines that do.
+ */
 export function itemiseDrive(drive, vehicle) {
-  const split = drive.split ?? [];
+  const { original } = drive;
+  const [energy, split] = [drive.energy ?? [], drive.split ?? []];
+  const crossings = drive.crossings?.length ? drive.crossings : wholeTolls(drive);
+  const fuelCost = fuelCostOf(drive, crossings);
+  const lines = { energy, crossings };
+  const agrees = (sum) => !original || original[sum] === totalsOf(asFirstPriced(lines))[sum];
+  const linesStand =
+    energy.length > 0 && totalsOf(lines).fuelCost === fuelCost && agrees('fuelCost');
+  const kind = energy[0]?.kind ?? (vehicle?.type === 'ev' ? 'charge' : 'fuel');
   return {
     ...drive,
-    energy: drive.energy ?? [wholeLine(drive, vehicle?.type === 'ev' ? 'charge' : 'fuel')],
-    crossings: drive.crossings?.length ? drive.crossings : wholeTolls(drive),
+    energy: linesStand ? energy : [wholeLine({ ...drive, fuelCost }, kind)],
+    crossings: agrees('tollTotal') ? crossings : withOriginalFares(crossings, original),
     removedCrossings: drive.removedCrossings ?? [],
     passengers: split.length > 1 ? split.length : (drive.passengers ?? 1),
     split,

@@ -2,7 +2,7 @@ import { sumOf } from '../basics/lists.js';
 import { roundPesos } from '../basics/money.js';
 import { totalsOf } from '../costs/trip.js';
 import { asFirstPriced } from './original.js';
-import { fittedSplit } from './split.js';
+import { fittedSplit, typedWeights } from './split.js';
 
 /** The lines that `fuelUnits` and `unitPrice` speak for: fuel if any was burnt, else electricity. */
 function leadingLines(energy) {
@@ -48,3 +48,18 @@ export function settleDrive(drive) {
     ...(repricedAt && { repricedAt, original: originalFigures(drive) }),
   };
 }
+
+/** A confirmation vouches for the figures that were shown, so a correction to them asks for another. */
+export function correctDrive(drive, changes) {
+  const corrected = settleDrive({ ...drive, ...changes });
+  return corrected.total === drive.total ? corrected : { ...corrected, status: 'ended' };
+}
+
+/** `rows` are `{ label, amount }`. Unless the split is `custom`, their amounts are not read. */
+export const splitDrive = (drive, { rows, custom }) =>
+  settleDrive({
+    ...drive,
+    passengers: rows.length,
+    split: rows,
+    splitWeights: custom ? typedWeights(rows, drive.total) : null,
+  });

@@ -1,4 +1,14 @@
-import { splitByWeights, splitEvenly } from '../basics/money.js';
+import {
+  formatPesos,
+  splitByWeights,
+  splitEvenly,
+  subtractPesos,
+  sumPesos,
+  toCentavos,
+} from '../basics/money.js';
+import { Refusal } from '../basics/refusal.js';
+
+export const defaultSplitLabel = (index) => (index === 0 ? 'Driver' : `Passenger ${index}`);
 
 /** The drive's split, made to meet `total`: evenly, or in the proportions that were typed. */
 export function fittedSplit({ passengers = 1, split = [], splitWeights }, total) {
@@ -12,4 +22,12 @@ export function fittedSplit({ passengers = 1, split = [], splitWeights }, total)
   }));
 }
 
-export const defaultSplitLabel = (index) => (index === 0 ? 'Driver' : `Passenger ${index}`);
+/** The proportions of typed amounts. The first row pays whatever the others leave of `total`. */
+export function typedWeights([, ...others], total) {
+  const amounts = others.map(({ amount }) => amount ?? 0);
+  const left = subtractPesos(total, sumPesos(amounts));
+  if (left < 0) {
+    throw new Refusal('split_too_high', `These shares are ${formatPesos(-left)} over the total.`);
+  }
+  return [left, ...amounts].map(toCentavos);
+}

@@ -1,3 +1,4 @@
 import Constants from 'expo-constants';
 
-export const APP_LINK_PREFIX = `${Constants.expoConfig.scheme[0]}://`;
+export const APP_SCHEME = Constants.expoConfig.scheme[0];
+export const APP_LINK_PREFIX = `${APP_SCHEME}://`;

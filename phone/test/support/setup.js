@@ -30,6 +30,10 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   getRandomBytes: (count) => require('node:crypto').randomBytes(count),
 }));
+// Its animation would go on updating after a test has ended.
+jest.mock('react-native-toast-message/lib/src/components/AnimatedContainer', () => ({
+  AnimatedContainer: ({ children }) => children,
+}));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-PH', digitGroupingSeparator: ',', decimalSeparator: '.' }],
@@ -53,3 +57,19 @@ jest.mock('expo-notifications', () => ({
   cancelScheduledNotificationAsync: jest.fn(async () => {}),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-location', () => {
+  const precise = async () => ({ status: 'granted', granted: true });
+  const running = new Set();
+  return {
+    Accuracy: { High: 4, BestForNavigation: 6 },
+    ActivityType: { AutomotiveNavigation: 2 },
+    hasServicesEnabledAsync: jest.fn(async () => true),
+    getForegroundPermissionsAsync: jest.fn(precise),
+    requestForegroundPermissionsAsync: jest.fn(precise),
+    getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 14.6, longitude: 121 } })),
+    startLocationUpdatesAsync: jest.fn(async (task) => void running.add(task)),
+    stopLocationUpdatesAsync: jest.fn(async (task) => void running.delete(task)),
+    hasStartedLocationUpdatesAsync: jest.fn(async (task) => running.has(task)),
+  };
+});

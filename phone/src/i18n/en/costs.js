@@ -9,6 +9,8 @@ const effSources = {
   shared: 'shared by other drivers',
   typical: 'typical figure, not your vehicle’s',
   typed: 'typed by you',
+  typedUnits: 'from the amount you typed',
+  recorded: 'as recorded',
 };
 
 const priceBases = {
@@ -19,6 +21,7 @@ const priceBases = {
   midrange: (date) => `middle of DOE’s range, week of ${day(date)}`,
   vehicle: () => 'this vehicle’s price',
   account: () => 'your electricity price',
+  recorded: () => 'as recorded',
   typical: () => 'typical home rate, not a tariff',
 };
 
@@ -33,7 +36,7 @@ export default {
   efficiency: ({ kind, kmPerUnit, effSource }) =>
     kmPerUnit
       ? `${number(kmPerUnit, 1)} km/${units[kind]} · ${effSources[effSource]}`
-      : `No km/${units[kind]} figure yet`,
+      : `No km/${units[kind]} figure`,
   price: ({ kind, unitPrice, priceBasis, priceDate }) =>
     unitPrice == null
       ? 'No price yet'
