@@ -29,7 +29,7 @@ const asStored = (fix) => ({
  * The drive being recorded, kept under `key`. Call `load`, make changes, then `save`. What could not
  * be saved stays in memory and goes with the next `save`. `points` is changed in place.
  */
-export function createRecorder({ storage, key, now = Date.now }) {
+export function createRecorder({ storage, key, now = () => Date.now() }) {
   const journal = openJournal(storage, key);
   let recording = null;
   let points = [];
