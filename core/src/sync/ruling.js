@@ -35,12 +35,18 @@ const lostVersion = ({ type, record, revisions }, now, newId) => ({
   revisions: [`lost-${revisions[0]}`],
 });
 
-/** Tells the device that made a record in a losing group that the record never came to be. */
-const withdrawal = ({ type, record, revisions }) => ({
-  type,
-  record: { ...deletionOf(record, []), updatedAt: record.updatedAt },
-  revisions: [`void-${revisions[0]}`],
-});
+/**
+ * Says that a record which a losing group made, or brought back, never came to be. Its new revision
+ * also stops any edit that the device has made on top of it meanwhile.
+ */
+function withdrawal({ type, record, revisions }, row) {
+  if (row && (record.deletedAt || !row.record.deletedAt)) return null;
+  return {
+    type,
+    record: { ...deletionOf(record, []), updatedAt: record.updatedAt, ...row?.record },
+    revisions: [`void-${revisions[0]}`, ...(row?.revisions ?? [])].slice(0, REVISIONS_KEPT),
+  };
+}
 
 function ruleOnUnit(changes, rows) {
   const pairs = changes.map((change) => ({ change, row: rows.get(keyOf(change)) }));
@@ -61,7 +67,7 @@ function ruleOnUnit(changes, rows) {
     });
   }
   return fresh.map(({ change, row }) => {
-    const write = !row && withdrawal(change);
+    const write = change.group && withdrawal(change, row);
     return { write, loser: worthKeeping(change, row ?? write) && change };
   });
 }

@@ -48,6 +48,7 @@ export async function createDatabase(original) {
   return {
     name,
     env: { DATA_DIR, DATABASE_URL: new URL(`/${name}`, TEST_DATABASE_URL).href },
-    drop: () => administer(`drop database ${name} with (force)`).then(() => removeFolder(DATA_DIR)),
+    drop: () =>
+      administer(`drop database if exists ${name} with (force)`).then(() => removeFolder(DATA_DIR)),
   };
 }
