@@ -7,18 +7,34 @@ const server = new URL(serverUrl);
 // Android and iOS verify app links only over HTTPS.
 const linkHosts = server.protocol === 'https:' ? [server.hostname] : [];
 
+const MARK = './assets/mark.png';
+const PANEL = '#1a1c20';
+const LOCATION_USE =
+  'Your location is used to record the route, distance and tolls of a drive that you start, and to plan from where you are.';
+
 module.exports = {
   name: 'Fuel & Toll',
   slug: 'fuel-toll-cost-tracker',
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   // Google's sign-in returns to the second scheme.
   scheme: ['fueltoll', appId],
   ios: { bundleIdentifier: appId, associatedDomains: linkHosts.map((host) => `applinks:${host}`) },
   android: {
     package: appId,
+    adaptiveIcon: { foregroundImage: MARK, backgroundColor: PANEL },
+    // The recording task's jobs are persisted, which Android allows only with this.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    // Expo's template and libraries ask for these, and the app has no use for them.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.VIBRATE',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
@@ -31,8 +47,10 @@ module.exports = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Your location is used to record the route, distance and tolls of a drive that you start, and to plan from where you are.',
+        locationWhenInUsePermission: LOCATION_USE,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         isAndroidBackgroundLocationEnabled: false,
@@ -46,8 +64,11 @@ module.exports = {
       },
     ],
     ['./plugins/withStorageSize', { megabytes: 200 }],
-    'expo-notifications',
-    'expo-secure-store',
+    ['expo-splash-screen', { image: MARK, imageWidth: 220, backgroundColor: PANEL }],
+    // A plugin's changes are made after those of the plugins that follow it.
+    './plugins/withoutPush',
+    ['expo-notifications', { icon: MARK, color: '#ff7a1a' }],
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',
     'expo-sharing',
     'expo-font',

@@ -1,0 +1,62 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+
+const env = {
+  ...process.env,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  PUBLIC_URL: 'https://tolls.example',
+  GOOGLE_MAPS_ANDROID_KEY: 'android-key',
+  GOOGLE_MAPS_IOS_KEY: 'ios-key',
+};
+const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
+const { android, ios } = JSON.parse(
+  execFileSync(process.execPath, command, { cwd: join(__dirname, '../..'), env }),
+)._internal.modResults;
+
+test('Android asks for what recording needs, and no more', () => {
+  const { manifest } = android.manifest;
+  const asked = manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+  expect(asked.sort()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
+    'INTERNET',
+    'RECEIVE_BOOT_COMPLETED',
+  ]);
+  const application = JSON.stringify(manifest.application);
+  for (const entry of [
+    '"android:scheme":"fueltoll"',
+    '"android:host":"tolls.example"',
+    '"android-key"',
+  ])
+    expect(application).toContain(entry);
+  expect(android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '200',
+  });
+});
+
+test('iOS asks for location while in use, says why, and has no push', () => {
+  const { infoPlist, entitlements } = ios;
+  // The development client adds the second, and takes it out of a release build.
+  expect(
+    Object.keys(infoPlist)
+      .filter((key) => key.endsWith('UsageDescription'))
+      .sort()
+      .reverse(),
+  ).toEqual(['NSLocationWhenInUseUsageDescription', 'NSLocalNetworkUsageDescription']);
+  expect(infoPlist.NSLocationWhenInUseUsageDescription).toMatch(
+    /record the route, distance and tolls/,
+  );
+  expect(infoPlist.UIBackgroundModes).toContain('location');
+  expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('fueltoll');
+  expect(infoPlist.GMSApiKey).toBe('ios-key');
+  expect(entitlements).toEqual({
+    'com.apple.developer.associated-domains': ['applinks:tolls.example'],
+  });
+});
