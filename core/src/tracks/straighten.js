@@ -2,11 +2,11 @@ import { METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from '../basics/
 import { roundTo } from '../basics/numbers.js';
 import { SHORTEST_STEP_M } from './distance.js';
 
-const SHIFT_PER_ACCURACY = 0.4;
+const SHIFT_PER_ACCURACY = 0.5;
 const LEAST_SHIFT_M = 0.5;
 /** Over a longer chord, sideways error adds less than cut corners take away. */
-const LONGEST_CHORD_M = 85;
-/** An offset above this share of the chord, or above the fix's accuracy, is a corner. */
+const LONGEST_CHORD_M = 110;
+/** An offset above this share of the chord is a corner. */
 const SHARPEST_WIGGLE = 0.35;
 /** Two turns to the same side are a bend in the road, if the first is at least this sharp. */
 const GENTLEST_BEND = 0.025;
@@ -34,7 +34,7 @@ export function straightened(earlier, before, point, fix) {
     along > 0 && along < 1 && chordM <= LONGEST_CHORD_M && Math.abs(aside) <= SHARPEST_WIGGLE;
   const offsetM = Math.abs(aside) * chordM;
   const shiftM = Math.min(offsetM, mostShiftM(fix));
-  if (!isWiggle || shiftM < LEAST_SHIFT_M || offsetM > fix.accuracy) return point;
+  if (!isWiggle || shiftM < LEAST_SHIFT_M) return point;
   if (earlier && placeOnChord(earlier, before, point).aside * Math.sign(aside) > GENTLEST_BEND) {
     return point;
   }
