@@ -16,6 +16,8 @@ export const commonSpan = (a, b) => ({ from: Math.max(a.from, b.from), to: Math.
 
 export const lengthOf = ({ from, to }) => to - from;
 
+export const middleOf = ({ from, to }) => (from + to) / 2;
+
 export const neighbours = (items) => items.slice(1).map((later, index) => [items[index], later]);
 
 /** The items in runs, each going on for as long as `continues(earlier, later)`. */

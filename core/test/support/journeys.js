@@ -1,0 +1,60 @@
+import { createDrive } from '../../src/index.js';
+
+export const CAR = { id: 'car', name: 'Vios', type: 'petrol', effSource: 'dashboard', kmPerL: 10 };
+
+/** Epoch ms, counted from 9 am in Manila on 1 December 2026. */
+export const minute = (count) => Date.parse('2026-12-01T01:00:00Z') + count * 60_000;
+
+/** A point a minute, at these latitudes on longitude 121. */
+export const pointsAt = (latitudes, startMinute = 0) =>
+  latitudes.map((lat, index) => ({ lat, lng: 121, t: minute(startMinute + index) }));
+
+/** From one latitude to another on longitude 121, at 0.01° a minute (67 km/h), with a point every 6 s. */
+export function pointsBetween(from, to, startAt = minute(0)) {
+  const steps = Math.round(Math.abs(to - from) * 1000);
+  return Array.from({ length: steps + 1 }, (_, step) => ({
+    lat: Number((from + (Math.sign(to - from) * step) / 1000).toFixed(6)),
+    lng: 121,
+    t: startAt + step * 6000,
+  }));
+}
+
+/** The points, then one every 6 s for some minutes where the last was. */
+export const thenParked = (points, minutes) => [
+  ...points,
+  ...Array.from({ length: minutes * 10 }, (_, step) => ({
+    ...points.at(-1),
+    t: points.at(-1).t + (step + 1) * 6000,
+  })),
+];
+
+/** A function that changes any part of it then throws. */
+export function frozen(value) {
+  if (value && typeof value === 'object') Object.values(value).forEach(frozen);
+  return Object.freeze(value);
+}
+
+export const driveOn = (id, points, options) =>
+  frozen(createDrive({ id, vehicle: CAR, points, unitPrice: 60, ...options }));
+
+const only = (names, record) =>
+  Object.fromEntries(
+    names
+      .split(' ')
+      .filter((name) => name in record)
+      .map((name) => [name, record[name]]),
+  );
+
+/** The drive as another client might store it: sums with no lines, and crossings with no times. */
+export const bare = (drive) =>
+  frozen({
+    ...only(
+      'id vehicleId startAt endAt distanceKm points status fuelUnits unitPrice fuelCost',
+      drive,
+    ),
+    ...only('tollTotal total passengers split original repricedAt syncState updatedAt', drive),
+    crossings: drive.crossings.map((each) => ({
+      ...only('id entryPlazaId exitPlazaId fare basis sourceId', each),
+      driveId: drive.id,
+    })),
+  });
