@@ -6,8 +6,9 @@ const SHIFT_PER_ACCURACY = 0.5;
 const LEAST_SHIFT_M = 0.5;
 /** Over a longer chord, sideways error adds less than cut corners take away. */
 const LONGEST_CHORD_M = 110;
-/** An offset above this share of the chord is a corner. */
-const SHARPEST_WIGGLE = 0.35;
+/** An offset above either of these is a corner. */
+const WIGGLE_PER_CHORD = 0.35;
+const WIGGLE_PER_ACCURACY = 1.5;
 /** Two turns to the same side are a bend in the road, if the first is at least this sharp. */
 const GENTLEST_BEND = 0.025;
 
@@ -30,9 +31,9 @@ function placeOnChord(before, point, after) {
 /** `point` without the sideways error that would lengthen the track. Corners and bends stay. */
 export function straightened(earlier, before, point, fix) {
   const { along, aside, chordM } = placeOnChord(before, point, fix);
-  const isWiggle =
-    along > 0 && along < 1 && chordM <= LONGEST_CHORD_M && Math.abs(aside) <= SHARPEST_WIGGLE;
   const offsetM = Math.abs(aside) * chordM;
+  const widestM = Math.min(WIGGLE_PER_CHORD * chordM, WIGGLE_PER_ACCURACY * fix.accuracy);
+  const isWiggle = along > 0 && along < 1 && chordM <= LONGEST_CHORD_M && offsetM <= widestM;
   const shiftM = Math.min(offsetM, mostShiftM(fix));
   if (!isWiggle || shiftM < LEAST_SHIFT_M) return point;
   if (earlier && placeOnChord(earlier, before, point).aside * Math.sign(aside) > GENTLEST_BEND) {
