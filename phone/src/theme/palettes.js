@@ -32,7 +32,7 @@ export const LIGHT = {
   cautionFill: '#fdf3df',
   error: '#a5312c',
   errorFill: '#fdecea',
-  toll: '#3d5a80',
+  toll: '#4f7cb5',
   mapSea: '#d9e7ee',
   mapLand: '#f3f0e7',
   mapRoad: '#cfc8b6',

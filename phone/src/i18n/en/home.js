@@ -9,10 +9,10 @@ export default {
     action: 'Add a vehicle',
   },
   shortcuts: {
-    plan: { title: 'Plan a trip', detail: 'Compare routes and tolls' },
-    fuel: { title: 'Log a fill', detail: 'Measure your true km/L' },
-    charge: { title: 'Log a charge', detail: 'Measure your true km/kWh' },
-    prices: { title: 'Fuel prices', detail: 'By region, grade and city' },
+    plan: { title: 'Plan a trip', detail: 'Compare the routes' },
+    fuel: { title: 'Log a fill', detail: 'Measure your km/L' },
+    charge: { title: 'Log a charge', detail: 'Measure your km/kWh' },
+    prices: { title: 'Fuel prices', detail: 'By region and grade' },
     saved: { title: 'Saved plans', detail: 'Open, pin or share' },
   },
 };

@@ -11,7 +11,8 @@ const typicalRate = costs.price({
 export default {
   electricity: {
     label: 'Electricity price',
-    shown: (price) => (price == null ? typicalRate : `${pesos(price)}/kWh`),
+    meanwhile: `Costs use ${typicalRate}.`,
+    shown: (price) => (price == null ? 'Not set' : `${pesos(price)}/kWh`),
     field: 'Pesos per kWh',
     hint: 'Divide your bill by its kWh. Leave this empty to use the typical home rate.',
   },

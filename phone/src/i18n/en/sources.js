@@ -1,6 +1,6 @@
 export default {
   title: 'Sources and independence',
-  message: 'Where every fare, price and road in this app comes from.',
+  message: 'Where every fare, price and road comes from.',
   independence: {
     title: 'An independent app',
     message:

@@ -13,11 +13,11 @@ export default function PricesCard() {
   const { region, elecPricePerKwh } = useSettings();
   const [chooseRegion] = useAction(setPriceRegion);
   const [editing, setEditing] = useState(false);
-  const { label, shown } = text.settings.electricity;
+  const { label, shown, meanwhile } = text.settings.electricity;
   return (
     <Card>
       <RegionField value={region} onChange={chooseRegion} />
-      <Field label={label}>
+      <Field label={label} hint={elecPricePerKwh == null && meanwhile}>
         <OpenerBox
           label={label}
           shown={shown(elecPricePerKwh)}
