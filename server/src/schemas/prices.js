@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { GRADES, REGIONS } from '#core';
-import { gradeNamed, regionNamed } from '../services/prices/names.js';
+import { productNamed, regionNamed } from '../services/prices/names.js';
 
 const name = Joi.string().trim().max(100).empty('');
 
@@ -12,7 +12,7 @@ export const priceQuerySchema = Joi.object({
     regionNamed,
     REGIONS.map(({ id }) => id),
   ),
-  grade: oneOf(gradeNamed, GRADES),
+  grade: oneOf(productNamed, GRADES),
   city: name,
   weeks: Joi.number().integer().min(1),
 }).unknown();

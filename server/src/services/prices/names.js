@@ -1,5 +1,5 @@
 import { foldText, GRADES, REGIONS, TOP_GRADES } from '#core';
-import { bundledObservations } from './bundled.js';
+import { TOWNS } from '../places/towns.js';
 
 const squeeze = (text, filler) =>
   foldText(text)
@@ -7,27 +7,38 @@ const squeeze = (text, filler) =>
     .replace(/[^a-z0-9]/g, '');
 
 const regionKey = (text) => squeeze(text, /\bregion\b/g);
-const gradeKey = (text) => squeeze(text, /gasoline/g);
+const productKey = (text) => squeeze(text.replace('+', 'plus'), /gasoline/g);
 
 /** The same for `Sta Fe` and `Santa Fe`, and for `Taguig Cty` and `City of Taguig`. */
-export const cityKey = (text) =>
-  squeeze(text.replace(/\bst([ao])\b/gi, 'sant$1'), /\b(city of|city|cty)\b/g);
+export const placeKey = (text) =>
+  squeeze(text.replace(/\bst([ao])\b/gi, 'sant$1'), /\b(city of|city|cty|province)\b/g);
+
+/** What DOE lists for a place, in DOE's order. No vehicle runs on the last. */
+export const PRODUCTS = [
+  TOP_GRADES,
+  ...['RON 100', 'RON 97', 'RON 95', 'RON 91', 'Diesel', 'Diesel Plus'],
+  'Kerosene',
+];
+
+export const isMotorFuel = (product) => product === TOP_GRADES || GRADES.includes(product);
 
 const REGION_IDS = new Map(
   REGIONS.flatMap(({ id, name, label }) =>
     [id, name, label, `${id} ${name}`].map((text) => [regionKey(text), id]),
   ),
 );
-const GRADE_NAMES = new Map([...GRADES, TOP_GRADES].map((grade) => [gradeKey(grade), grade]));
-const CITY_NAMES = new Map(
-  bundledObservations
-    .filter(({ city }) => city)
-    .map(({ region, city }) => [`${region} ${cityKey(city)}`, city]),
-);
+const PRODUCT_NAMES = new Map(PRODUCTS.map((product) => [productKey(product), product]));
+const PROVINCE_REGIONS = new Map(TOWNS.map(({ province, region }) => [placeKey(province), region]));
 
 export const regionNamed = (text) => REGION_IDS.get(regionKey(text));
 
-export const gradeNamed = (text) => GRADE_NAMES.get(gradeKey(text));
+export const productNamed = (text) => PRODUCT_NAMES.get(productKey(text));
 
-/** DOE spells a city differently from week to week, and a trend needs one name for it. */
-export const cityNamed = (text, region) => CITY_NAMES.get(`${region} ${cityKey(text)}`) ?? text;
+export const regionOfProvince = (text) => PROVINCE_REGIONS.get(placeKey(text));
+
+/** DOE spells a city differently from week to week, and a trend needs one name: the first known. */
+export function withKnownSpellings(rows, known) {
+  const keyOf = ({ region, city }) => `${region} ${placeKey(city ?? '')}`;
+  const spellings = new Map([...known, ...rows].reverse().map((row) => [keyOf(row), row.city]));
+  return rows.map((row) => ({ ...row, city: spellings.get(keyOf(row)) }));
+}

@@ -1,0 +1,48 @@
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+import { localDay, Refusal } from '#core';
+import { weekOpening } from './vetting.js';
+
+/** Twenty years of days. */
+const MOST_DAYS = 7500;
+const LONGEST_DATE = 40;
+const TIME_OF_DAY = /[T\s]\d\d?:\d\d.*/;
+const PLAIN_ORDERS = ['d MMMM', 'MMMM d'];
+
+function dayIn(cell, order) {
+  if (cell.length > LONGEST_DATE) return undefined;
+  const parts = cell.replace(TIME_OF_DAY, '').match(/\d+|[a-z]+/gi) ?? [];
+  const year = parts[2]?.length === 2 ? 'yy' : 'yyyy';
+  const layouts =
+    parts[0]?.length >= 4 && /\d/.test(parts[0])
+      ? ['yyyy M d', 'yyyyMMdd']
+      : [order, ...PLAIN_ORDERS].map((layout) => `${layout} ${year}`);
+  const date = layouts.map((layout) => parse(parts.join(' '), layout, Date.now())).find(isValid);
+  return date && localDay(date);
+}
+
+/**
+ * A Map from each date cell to its day. A spreadsheet may have written 6/7/2025 either way round,
+ * so the file is read the one way that makes every cell a date, or else every date a Tuesday.
+ */
+export function readDays(allCells) {
+  const cells = [...new Set(allCells)];
+  if (cells.length > MOST_DAYS) {
+    throw new Refusal('too_large', `It has more than ${MOST_DAYS} different dates.`);
+  }
+  const [monthFirst, dayFirst] = ['M d', 'd M'].map((order) => {
+    const days = cells.map((cell) => dayIn(cell, order));
+    const read = days.filter(Boolean);
+    const allTuesdays = read.every((day) => day === weekOpening(day));
+    return { days, merit: 2 * read.length + Number(allTuesdays) };
+  });
+  const doubtful = cells.find((_, index) => monthFirst.days[index] !== dayFirst.days[index]);
+  if (doubtful && monthFirst.merit === dayFirst.merit) {
+    throw new Refusal(
+      'ambiguous_date',
+      `It does not show whether ${doubtful} has the day or the month first. Write dates as YYYY-MM-DD.`,
+    );
+  }
+  const { days } = dayFirst.merit > monthFirst.merit ? dayFirst : monthFirst;
+  return new Map(cells.map((cell, index) => [cell, days[index]]));
+}

@@ -1,0 +1,57 @@
+import { createReadStream } from 'node:fs';
+import { Refusal } from '#core';
+import { downloadPdf, indexAddresses, publicationsListedAt } from './doeSite.js';
+import { bytesOf, readPublication } from './publication.js';
+
+/** An index lists years of publications, the newest near the top. */
+const MOST_FROM_AN_INDEX = 20;
+
+/** What became of one source: `{ name, observations, problems, changed }` or `{ name, refusal }`. */
+async function outcomeOf(name, job) {
+  try {
+    return { name, ...(await job()) };
+  } catch (refusal) {
+    if (refusal instanceof Refusal) return { name, refusal };
+    throw refusal;
+  }
+}
+
+async function take(store, bytes, address) {
+  const found = await readPublication(bytes);
+  return { ...found, changed: await store.add(found.observations, address) };
+}
+
+const readLocalFile = (file) =>
+  bytesOf(createReadStream(file)).catch((error) => {
+    throw error.syscall ? new Refusal('unreadable', `It cannot be opened (${error.code}).`) : error;
+  });
+
+/** Yields the outcome of each file. One that is refused does not stop the others. */
+export async function* importFiles(store, files) {
+  for (const file of files) {
+    yield outcomeOf(file, async () => take(store, await readLocalFile(file)));
+  }
+}
+
+async function importAddress(store, address) {
+  const outcome = await outcomeOf(address, async () =>
+    take(store, await downloadPdf(address), address),
+  );
+  // A scan will still be a scan next week, but a failed download deserves another try.
+  if (outcome.refusal && outcome.refusal.code !== 'unavailable') await store.add([], address);
+  return outcome;
+}
+
+/** Yields `{ name, unread, taking }` for each index page, then the outcome of each PDF not read before. */
+export async function* importFromSite(store, site) {
+  for (const index of indexAddresses(site)) {
+    const listing = await outcomeOf(index, async () => {
+      const read = await store.addressesRead();
+      const unread = (await publicationsListedAt(index)).filter((address) => !read.has(address));
+      return { unread, taking: unread.slice(0, MOST_FROM_AN_INDEX) };
+    });
+    yield listing;
+    // From the foot of the list up, so that a corrected edition has the last word.
+    for (const address of listing.taking?.toReversed() ?? []) yield importAddress(store, address);
+  }
+}
