@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
+import DriveBadges from '../../components/drives/DriveBadges';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
@@ -42,6 +43,7 @@ export default memo(function TripRow({ drive, vehicle, chosen, onToggle }) {
           <Words kind="small" tone="quiet">
             {facts.join(' · ')}
           </Words>
+          <DriveBadges drive={drive} />
         </Stack>
       </Row>
     </Tile>
