@@ -19,6 +19,7 @@ const VALUES = {
   digestOn: Joi.boolean(),
   elecPricePerKwh: Joi.number().min(0).max(1000).allow(null),
   defaultVehicleId: field.id.allow(null),
+  pinOrder: Joi.array().items(field.id),
 };
 
 /** Each setting is a record of its own, named by its id, so changing one never brings back another. */

@@ -1,8 +1,9 @@
-export {
-  PLAN_LIMITS,
-  planCostSchema,
-  planFiguresForm,
-  planNameForm,
-  planSchema,
-} from './schemas.js';
-export { pointsOfPolyline } from './shape.js';
+export * from './choice.js';
+export * from './compare.js';
+export * from './lastCost.js';
+export * from './link.js';
+export * from './pins.js';
+export * from './places.js';
+export { PLAN_LIMITS, planFiguresForm, planNameForm } from './schemas.js';
+export * from './shape.js';
+export * from './trip.js';

@@ -1,14 +1,15 @@
 import Joi from 'joi';
 import { field, recordSchema, typedUnitPrice } from '../basics/fields.js';
+import { TYPICAL_TYPES } from './trip.js';
 
-export const PLAN_LIMITS = { passengers: 8, name: 60, label: 300 };
+export const PLAN_LIMITS = { passengers: 8, name: 60, label: 300, token: 4000 };
 
 const MOST_KM_PER_UNIT = 200;
 
 const place = Joi.object({
   lat: field.lat.required(),
   lng: field.lng.required(),
-  label: Joi.string().allow('').max(PLAN_LIMITS.label),
+  label: Joi.string().allow('', null).max(PLAN_LIMITS.label),
 }).unknown();
 
 const tripFields = {
@@ -20,28 +21,30 @@ const tripFields = {
 };
 
 /** The part of a plan that a link may carry. */
-export const sharedTripSchema = Joi.object(tripFields).unknown().required();
+export const sharedTripSchema = Joi.object(tripFields).unknown().required().label('plan');
 
 const typedRate = Joi.object({
   kmPerUnit: Joi.number().positive(),
   unitPrice: Joi.number().min(0),
 }).unknown();
 
-const roadsOfEachLeg = Joi.array()
-  .items(Joi.array().items(Joi.string().max(200)).max(40))
-  .max(3);
+const names = Joi.array().items(Joi.string().max(300)).max(100).required();
 
 export const planSchema = recordSchema({
   ...tripFields,
   name: Joi.string().allow('', null).max(PLAN_LIMITS.name),
   vehicleId: field.id.allow(null),
   pinned: Joi.boolean(),
-  shareToken: Joi.string().max(2000).allow(null),
+  shareToken: Joi.string().max(PLAN_LIMITS.token).allow(null),
   lastTotal: field.pesos.allow(null),
+  lastIncomplete: Joi.boolean(),
+  lastCostedAt: field.datetime,
+  typicalType: Joi.valid(...TYPICAL_TYPES),
   typed: Joi.object({ fuel: typedRate, charge: typedRate }).unknown(),
   choice: Joi.object({
-    tollRoads: roadsOfEachLeg.required(),
-    mainRoads: Joi.array().items(Joi.string().max(200)).max(40).required(),
+    tollRoads: names,
+    plazas: names,
+    mainRoads: names,
     distanceKm: Joi.number().min(0).required(),
   })
     .unknown()
