@@ -1,19 +1,30 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import express, { Router } from 'express';
+import expressStaticGzip from 'express-static-gzip';
 import { Refusal } from '#core';
 
-/** The web build's files. Those with a hash in their name never change. */
-export const webFiles = ({ config }) =>
-  express.static(config.webDir, {
-    index: false,
-    redirect: false,
-    setHeaders: (response, path) =>
-      response.set(
-        'Cache-Control',
-        /[0-9a-f]{32}[^/]*$/.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
-      ),
-  });
+/** These have a hash in their name, so they never change, and the build has compressed them. */
+const HASHED_FILES = /^\/(_expo|assets)\//;
+
+export const webFiles = ({ config: { webDir } }) =>
+  Router()
+    .get(
+      HASHED_FILES,
+      expressStaticGzip(webDir, {
+        enableBrotli: true,
+        orderPreference: ['br'],
+        index: false,
+        serveStatic: { redirect: false, immutable: true, maxAge: '1y' },
+      }),
+    )
+    .use(
+      express.static(webDir, {
+        index: false,
+        redirect: false,
+        setHeaders: (response) => response.set('Cache-Control', 'no-cache'),
+      }),
+    );
 
 export const readAppPage = ({ webDir }) =>
   readFile(join(webDir, 'index.html'), 'utf8').catch(() => {
