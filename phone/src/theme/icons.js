@@ -2,6 +2,7 @@
 export const ICONS = {
   alert: 'M12 4 21 20H3ZM12 10v4M12 17v.1',
   back: 'M15 5l-7 7 7 7',
+  bookmark: 'M6 3h12v18l-6-4.5L6 21Z',
   calendar: 'M4 6h16v14H4ZM4 11h16M8 3v4M16 3v4',
   car: 'M3 17v-5l2.5-6h13l2.5 6v5ZM3 12h18M6 17v2.5M18 17v2.5M7 14.5h.1M17 14.5h.1',
   check: 'M5 12.5l4.5 4.5L19 7.5',

@@ -6,7 +6,8 @@ import IconButton from '../IconButton';
 import Row from '../Row';
 import Words from '../Words';
 
-export default function SheetFrame({ title, onClose, overlay, children }) {
+/** A `tall` sheet fills the screen, so that its top stays still while its content changes. */
+export default function SheetFrame({ title, tall, onClose, overlay, children }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -21,7 +22,7 @@ export default function SheetFrame({ title, onClose, overlay, children }) {
           onPress={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
-        <View style={[COLUMN, styles.sheet, { paddingBottom: bottom }]}>
+        <View style={[COLUMN, styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
           <Row spread style={styles.head}>
             <Words kind="heading">{title}</Words>
             <IconButton icon="close" label={text.common.close} onPress={onClose} />
@@ -44,6 +45,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: CORNER.panel,
     backgroundColor: colors.page,
   },
+  tall: { flexGrow: 1 },
   head: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs, paddingTop: SPACE.sm },
   body: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.xs },
 }));
