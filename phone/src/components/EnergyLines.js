@@ -8,7 +8,13 @@ export default function EnergyLines({ energy }) {
     <FigureLine
       key={index}
       name={text.costs.line(line)}
-      detail={`${text.costs.efficiency(line)}\n${text.costs.price(line)}`}
+      detail={[
+        line.span && text.mending.stretch(line),
+        text.costs.efficiency(line),
+        text.costs.price(line),
+      ]
+        .filter(Boolean)
+        .join('\n')}
       figure={line.cost == null ? text.common.notPriced : pesos(line.cost)}
     />
   ));

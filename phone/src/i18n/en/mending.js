@@ -17,6 +17,8 @@ export default {
   tooShort: { title: 'Nothing to trim', message: 'This drive has too few recorded points.' },
   toTrips: 'Go to Trips',
   distance: 'Distance',
+  stretch: ({ span, distanceKm, missingKm }) =>
+    `${km(distanceKm)} · ${missingKm ? 'missing km, typed by you' : `${time(span.from)} – ${time(span.to)}`}`,
   part: ({ distanceKm, tollTotal }) =>
     `${km(distanceKm)}${tollTotal ? ` · tolls ${shortPesos(tollTotal)}` : ''}`,
   unconfirmed: ({ split }) =>
