@@ -70,7 +70,8 @@ export function thirdFigure(typed, changed, workedOut) {
 /**
  * What saving the form would do to the log of the `others`, a measurement without this entry.
  * The `outcome` is a clash with an `other` entry or a repeat of one, which both refuse it; or else
- * the `span` that it ends or joins; or, with no span, that it is missed, partial or a start.
+ * the `span` that it ends or joins; or, with no span, that it is the start, too early, partial or
+ * in a span with a missed fill.
  */
 export function previewEntry(others, typed) {
   const { value: entry, error } = entryForm.validate(typed);
@@ -85,6 +86,7 @@ export function previewEntry(others, typed) {
   );
   const span = spans.findLast(({ fills }) => fills.some(({ isDraft }) => isDraft));
   if (span) return { outcome: 'span', entry, span, usual };
-  if (!entry.full) return { outcome: 'partial', entry };
-  return { outcome: entry.missedBefore ? 'missed' : 'start', entry };
+  const begun = others.sound.some(({ full, odometerKm }) => full && odometerKm < entry.odometerKm);
+  if (!begun) return { outcome: entry.full ? 'start' : 'early', entry };
+  return { outcome: entry.full || entry.missedBefore ? 'missed' : 'partial', entry };
 }

@@ -18,6 +18,7 @@ export const vehicleName = Joi.string().max(40).required();
 
 export const entryDate = field.datetime
   .custom((date, helpers) => (isDay(date.slice(0, 10)) ? date : helpers.error('string.isoDate')))
+  .strict()
   .required();
 
 /** `kmPerL` and `kmPerKwh` are the dashboard's figures, whichever source is chosen. */

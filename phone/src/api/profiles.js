@@ -1,8 +1,8 @@
 import client from './client';
 
 // Looking needs no account, so it is not tied to one.
-export const searchProfiles = async (params) =>
-  (await client.get('/profiles', { params, anonymous: true })).data.profiles;
+export const searchProfiles = async (params, signal) =>
+  (await client.get('/profiles', { params, signal, anonymous: true })).data.profiles;
 
 export const fetchProfile = async (id) =>
   (await client.get(`/profiles/${encodeURIComponent(id)}`, { anonymous: true })).data.profile;

@@ -3,13 +3,14 @@ import { shareTextFile } from '../services/files';
 import { newId } from '../services/ids';
 import { saveRecords } from './records';
 
-/** Each of these stores all of its entries or none. */
-export const saveEntries = (entries) =>
-  saveRecords(
-    entries.map((entry) => ({ type: 'log', record: { ...entry, id: entry.id ?? newId() } })),
-  );
-
-export const deleteEntries = (entries) => saveEntries(entries.map((entry) => deletionOf(entry)));
+/** Stores some entries and deletes others, all or none. An entry with no id is a new one. */
+export function saveEntries(entries, { deleting = [] } = {}) {
+  const records = [
+    ...entries.map((entry) => ({ ...entry, id: entry.id ?? newId() })),
+    ...deleting.map((entry) => deletionOf(entry)),
+  ];
+  return saveRecords(records.map((record) => ({ type: 'log', record })));
+}
 
 export const exportLog = (log) =>
   shareTextFile({

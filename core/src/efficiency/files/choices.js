@@ -40,7 +40,7 @@ export const readsTwoWays = ({ date }) =>
  * How to read a table. What the file leaves unsaid is one of the `choices`, as
  * `{ name, options, value }`: the value `given` for it, or else the likelier one.
  */
-export function chooseReading({ app, headings, rows }, given) {
+export function chooseReading({ app, headings, rows, statedOrder = null }, given) {
   const choices = [];
   function choose(name, options, likelier = options[0]) {
     const value = options.includes(given[name]) ? given[name] : likelier;
@@ -93,7 +93,7 @@ export function chooseReading({ app, headings, rows }, given) {
     choose('distance', ['km', 'mi'], volume.endsWith('Gal') ? 'mi' : 'km');
 
   const dateOrder = own.some(readsTwoWays)
-    ? choose('dateOrder', ['monthFirst', 'dayFirst'], likelierDateOrder(own))
+    ? choose('dateOrder', ['monthFirst', 'dayFirst'], likelierDateOrder(own) ?? statedOrder)
     : 'dayFirst';
   const marksFills = 'partial' in headings || own.some(({ full }) => full);
   const fills = marksFills ? null : choose('fills', ['full', 'partial']);

@@ -33,9 +33,26 @@ const marksOf = ({ id, odometerKm, date, amount }) => [
   `${odometerKm} with ${amount.toFixed(1)}`,
 ];
 
+/** A span that runs between the file and the log, and is far too high, crosses a time that neither has. */
+function joined(log, fitting) {
+  const imported = new Set(fitting);
+  const afterGaps = new Set(
+    measureEfficiency([...log.ordered, ...fitting], log)
+      .spans.filter(
+        ({ from, to, doubt }) => doubt === 'high' && imported.has(from) !== imported.has(to),
+      )
+      .map(({ to }) => to),
+  );
+  const marked = (entry) => (afterGaps.has(entry) ? { ...entry, missedBefore: true } : entry);
+  const replaced = log.ordered.filter((entry) => afterGaps.has(entry));
+  const after = measureEfficiency([...log.ordered, ...fitting].map(marked), log);
+  return { added: fitting.map(marked), replaced, replacements: replaced.map(marked), after };
+}
+
 /**
  * What importing a file's `entries` into a measured `log` would do: the records `added`, the entries
- * `skipped`, each with a message, how many are `known` already, and the measurement `after`.
+ * `skipped`, each with a message, how many are `known` already, the log's own entries `replaced`
+ * by `replacements`, and the measurement `after`.
  */
 export function planImport(log, entries, { vehicleId, keepPrices, today }) {
   const marks = new Set(log.ordered.flatMap(marksOf));
@@ -57,10 +74,9 @@ export function planImport(log, entries, { vehicleId, keepPrices, today }) {
 
   const judged = unknown.map((entry) => ({ entry, message: objection(entry) }));
   const skipped = judged.filter(({ message }) => message);
-  const added = markedAfter(
+  const fitting = markedAfter(
     judged.filter(({ message }) => !message).map(({ entry }) => entry),
     skipped.map(({ entry }) => entry).filter(({ kind }) => kind === log.kind),
   );
-  const after = measureEfficiency([...log.ordered, ...added], log);
-  return { added, skipped, known: entries.length - unknown.length, after };
+  return { ...joined(log, fitting), skipped, known: entries.length - unknown.length };
 }

@@ -6,11 +6,17 @@ import { clashMessage, markedAfter } from './gaps.js';
 import { readRow } from './row.js';
 import { findTable } from './table.js';
 
+const NOT_AN_ODOMETER =
+  'The odometer goes backwards here and in many other rows. Does the column hold trip distances, or more than one vehicle?';
+
 /** The entries of one kind that make a log, and the problems of those that don't fit it. */
 function sift(results) {
   const rowOf = new Map(results.filter(({ entry }) => entry).map(({ entry, row }) => [entry, row]));
   const { sound, repeats, clashes } = sequenceLog([...rowOf.keys()]);
   const problem = (entry, message) => ({ row: rowOf.get(entry), message });
+  if (clashes.length > 2 && clashes.length > sound.length / 2) {
+    return { entries: [], problems: [problem(clashes[0], NOT_AN_ODOMETER)] };
+  }
   return {
     entries: markedAfter(sound, [...clashes, ...results.flatMap(({ lost }) => lost ?? [])]),
     problems: [

@@ -3,13 +3,15 @@ import { Refusal } from '../../basics/refusal.js';
 import { columnsNamed, keyOfHeading } from './columns.js';
 
 export const LARGEST_LOG_FILE = 10_000_000;
-const MOST_ROWS = 100_000;
+const MOST_ROWS = 50_000;
 const MOST_COLUMNS = 200;
 const LONGEST_CELL = 100;
 const HEAD = { rows: 200, characters: 50_000 };
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const SECTION = /^#+ ?[^\s#]/;
+const SECTION = /^#+ ?[^\s#][^:]*$/;
+
+const FUELIO_DATE_FORMAT = /\b(dd|MM)[-/](?:MM|dd)[-/]yy/;
 
 /** Drivvo translates its headings, and keeps their order. */
 const DRIVVO_SECTION = /^#+ ?(refuel|reabastec|abastec)/i;
@@ -43,7 +45,7 @@ function layoutOf(cells, section) {
   const headings = cells.slice(0, MOST_COLUMNS).map(tidy);
   const keys = headings.map(keyOfHeading);
   const columns = columnsNamed(keys);
-  if (DRIVVO_SECTION.test(section) && headings.filter(Boolean).length >= 7) {
+  if (DRIVVO_SECTION.test(section) && headings[DRIVVO_COLUMNS.full] && !/\d/.test(headings[0])) {
     const named = 'full' in columns && 'amount' in columns && lacking(columns).length === 0;
     return { app: 'Drivvo', headings, columns: named ? { kind: 2, ...columns } : DRIVVO_COLUMNS };
   }
@@ -81,7 +83,8 @@ export function findTable(text) {
   const tooLarge = (limit) => new Refusal('too_large', `A log file can have at most ${limit}.`);
   if (text.length > LARGEST_LOG_FILE) throw tooLarge(`${LARGEST_LOG_FILE / 1e6} MB`);
   const csv = mended(text);
-  const { app, headings, columns, delimiter, at } = findHeadings(csv.slice(0, HEAD.characters));
+  const head = csv.slice(0, HEAD.characters);
+  const { app, headings, columns, delimiter, at } = findHeadings(head);
   const { data, errors } = Papa.parse(csv, { delimiter, preview: MOST_ROWS + 1 });
   if (data.length > MOST_ROWS) throw tooLarge(`${MOST_ROWS / 1000} thousand rows`);
 
@@ -108,5 +111,6 @@ export function findTable(text) {
     if (cells.some(tidy))
       rows.push({ row: index + 1, fault: faultOf(cells, index), ...named(cells) });
   }
-  return { app, headings: named(headings), rows };
+  const statedOrder = { dd: 'dayFirst', MM: 'monthFirst' }[FUELIO_DATE_FORMAT.exec(head)?.[1]];
+  return { app, headings: named(headings), rows, statedOrder };
 }

@@ -92,8 +92,9 @@ function wordsFor(kind, { title, fill, tank, amount, unitName, full, topUp, emoj
     gives: (span) => `This ${tank}: ${figure(span.kmPerUnit)}`,
     outcomes: {
       start: `Measuring starts here. Your next full ${fill} gives a figure.`,
+      early: `Measuring starts at your first full ${fill}.`,
       partial: `A partial ${fill} is counted in at your next full one.`,
-      missed: `This ${tank} is left out. Measuring starts again from here.`,
+      missed: `A ${fill} was missed, so this ${tank} is left out. The next one counts.`,
     },
     saved: (span) => (span ? `Saved. This ${tank} gave ${figure(span.kmPerUnit)}.` : 'Saved.'),
     unshared: `None of this vehicle’s km are set to use ${costs.kinds[kind].toLowerCase()}.`,

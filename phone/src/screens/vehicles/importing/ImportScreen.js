@@ -6,19 +6,19 @@ import useGoBack from '../../../hooks/useGoBack';
 import useLogImport from '../../../hooks/useLogImport';
 import text from '../../../i18n';
 import { showDone } from '../../../services/toasts';
-import { deleteEntries, saveEntries } from '../../../stores/logs';
+import { saveEntries } from '../../../stores/logs';
 import ImportPreview from './ImportPreview';
 
 export default function ImportScreen({ vehicle, kind }) {
   const words = text.logs.import;
   const goBack = useGoBack();
   const { preview, pick, answer } = useLogImport(vehicle, kind);
-  const { added = [], problems = [] } = preview ?? {};
+  const { added = [], problems = [], replaced, replacements } = preview ?? {};
   const refusal = problems.find(({ row }) => row === null);
 
   async function save() {
-    await saveEntries(added);
-    showDone(words.done(added.length), { undo: () => deleteEntries(added) });
+    await saveEntries([...added, ...replacements]);
+    showDone(words.done(added.length), { undo: () => saveEntries(replaced, { deleting: added }) });
     goBack();
   }
 

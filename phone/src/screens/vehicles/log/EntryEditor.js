@@ -8,8 +8,9 @@ import useMeasuredLog from '../../../hooks/useMeasuredLog';
 import text from '../../../i18n';
 import { showDone } from '../../../services/toasts';
 import { countUse } from '../../../services/usage';
-import { deleteEntries, saveEntries } from '../../../stores/logs';
+import { saveEntries } from '../../../stores/logs';
 import { ask } from '../../../stores/questions';
+import { deleteRecord } from '../../../stores/records';
 import EntryFields from './EntryFields';
 
 export default function EntryEditor({ vehicle, kind, entry }) {
@@ -33,7 +34,7 @@ export default function EntryEditor({ vehicle, kind, entry }) {
 
   async function remove() {
     leave();
-    await deleteEntries([entry]);
+    await deleteRecord('log', entry);
     showDone(text.logs.form.deleted, { undo: () => saveEntries([entry]) });
   }
 

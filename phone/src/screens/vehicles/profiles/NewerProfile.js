@@ -1,7 +1,7 @@
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
+import { useNewerProfile } from '../../../hooks/useProfiles';
 import text from '../../../i18n';
-import { useNewerProfile } from '../../../stores/profiles';
 
 export default function NewerProfile({ adopted, onAdopt }) {
   const newer = useNewerProfile(adopted);

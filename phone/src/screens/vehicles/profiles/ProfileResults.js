@@ -5,13 +5,12 @@ import ListCard from '../../../components/ListCard';
 import Loading from '../../../components/Loading';
 import Notice from '../../../components/Notice';
 import Words from '../../../components/Words';
+import { useProfileSearch } from '../../../hooks/useProfiles';
 import text from '../../../i18n';
-import { useProfileSearch } from '../../../stores/profiles';
 
 export default function ProfileResults({ query, type, onAdopt }) {
   const words = text.profiles;
-  const { data: profiles = [], error, loading, retry } = useProfileSearch(query, type);
-  if (loading && profiles.length === 0) return <Loading />;
+  const { profiles, error, retry } = useProfileSearch(query, type);
   if (error) {
     return (
       <Notice tone="caution" {...(error.unreachable ? words.offline : { message: error.message })}>
@@ -19,6 +18,7 @@ export default function ProfileResults({ query, type, onAdopt }) {
       </Notice>
     );
   }
+  if (!profiles) return <Loading />;
   if (profiles.length === 0)
     return <EmptyState emoji="👥" {...(query ? words.noMatch(query) : words.none(type))} />;
   return (

@@ -2,8 +2,8 @@ import { sampleOf } from '@fueltoll/core';
 import { useState } from 'react';
 import LinkRow from '../../../components/LinkRow';
 import ListCard from '../../../components/ListCard';
+import { usePublishedSample } from '../../../hooks/useProfiles';
 import text from '../../../i18n';
-import { usePublishedSample } from '../../../stores/profiles';
 import PublishSheet from './PublishSheet';
 
 /** Offered once a petrol or diesel vehicle is measured, and for as long as it has a figure to withdraw. */

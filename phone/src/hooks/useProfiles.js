@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { fetchProfile, fetchSamples, searchProfiles } from '../api/profiles';
+import { usePublications } from '../stores/profiles';
+import { useSettings } from '../stores/settings';
+import useAnswer from './useAnswer';
+
+const BETWEEN_KEYS_MS = 200;
+
+/** `profiles` is null until there is something to show. The last list stays while the next is on its way. */
+export function useProfileSearch(q, type) {
+  const search = useMemo(() => ({ q, type }), [q, type]);
+  const waitMs = q ? BETWEEN_KEYS_MS : 0;
+  const { answer, previous, error, retry } = useAnswer(searchProfiles, search, { waitMs });
+  return { profiles: answer ?? (previous?.length ? previous : null), error, retry };
+}
+
+/** The server's version of an adopted profile, if it can be reached and its figure has moved. */
+export function useNewerProfile({ id, kmPerL }) {
+  const { answer } = useAnswer(fetchProfile, useIsFocused() && id, { asOf: kmPerL });
+  return answer?.kmPerL === kmPerL ? undefined : answer;
+}
+
+/** What the server has published of a vehicle, if anything, and if it can be reached. */
+export function usePublishedSample(vehicleId) {
+  const asOf = usePublications().changes;
+  const { answer } = useAnswer(fetchSamples, useSettings().contributeOn, { asOf });
+  return answer?.find((sample) => sample.vehicleId === vehicleId);
+}
