@@ -1,5 +1,5 @@
 import { newEmail } from '../server/test/support/client.js';
-import { expect, expectAccessible, see, tap, test, type } from './support/fixtures.js';
+import { askForLink, expect, expectAccessible, see, tap, test, type } from './support/fixtures.js';
 
 const storedKeys = (page) =>
   page.evaluate(async () => {
@@ -10,13 +10,6 @@ const storedKeys = (page) =>
       (key) => key.startsWith('user/'),
     );
   });
-
-async function askForLink(page, server, email) {
-  await type(page, 'Email', email);
-  await tap(page, 'Send me a link');
-  await see(page, 'Check your email');
-  return server.mail.linkFor(email);
-}
 
 test('acceptance check 1: Sources opens from the sign-in screen', async ({ page }) => {
   await page.goto('/');

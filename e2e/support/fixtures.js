@@ -59,6 +59,14 @@ export const tap = (page, name, role = 'button') =>
 export const type = (page, name, value) =>
   page.getByRole('textbox', { name, exact: true }).last().fill(value);
 
+/** Asks for a sign-in link on the sign-in screen, and resolves to the link in the mail. */
+export async function askForLink(page, server, email) {
+  await type(page, 'Email', email);
+  await tap(page, 'Send me a link');
+  await see(page, 'Check your email');
+  return server.mail.linkFor(email);
+}
+
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));

@@ -38,11 +38,12 @@ export function startFakeServer() {
   const server = { routes, records, calls: [], reachable: true };
 
   client.defaults.adapter = async (config) => {
-    const name = `${config.method.toUpperCase()} ${config.url}`;
+    const [path, search] = config.url.split('?');
+    const name = `${config.method.toUpperCase()} ${path}`;
     const call = {
       name,
       body: config.data && JSON.parse(config.data),
-      query: config.params,
+      query: config.params ?? Object.fromEntries(new URLSearchParams(search)),
       authorization: config.headers.Authorization,
     };
     const route = server.reachable && (routes[name] ?? routes[name.replace(/\/[^/]+$/, '')]);
