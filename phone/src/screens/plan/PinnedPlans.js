@@ -1,3 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import Button from '../../components/Button';
+import ListCard from '../../components/ListCard';
+import Row from '../../components/Row';
+import Stack from '../../components/Stack';
+import Words from '../../components/Words';
+import text from '../../i18n';
+import { usePins, usePlans } from '../../stores/plans';
+import PlanSummary from './saved/PlanSummary';
+
+const words = text.plan.saved;
+
 export default function PinnedPlans() {
-  return null;
+  const { navigate } = useNavigation();
+  const pins = usePins();
+  if (usePlans().length === 0) return null;
+  return (
+    <Stack gap="none">
+      <Row spread>
+        <Words kind="heading">{words.pinned}</Words>
+        <Button kind="link" title={words.all} onPress={() => navigate('SavedPlans')} />
+      </Row>
+      {pins.length === 0 ? (
+        <Words tone="quiet">{words.noPins}</Words>
+      ) : (
+        <ListCard>
+          {pins.map((plan) => (
+            <PlanSummary key={plan.id} plan={plan} />
+          ))}
+        </ListCard>
+      )}
+    </Stack>
+  );
 }

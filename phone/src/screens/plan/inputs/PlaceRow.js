@@ -1,0 +1,42 @@
+import { placeNames } from '@fueltoll/core';
+import { StyleSheet } from 'react-native';
+import MarkerIcon from '../../../components/map/MarkerIcon';
+import Stack from '../../../components/Stack';
+import Touch from '../../../components/Touch';
+import Words from '../../../components/Words';
+import text from '../../../i18n';
+import { SPACE } from '../../../theme';
+import { MARKER_KINDS } from '../tripPlaces';
+
+/** `role` is origin, stop or dest. */
+export default function PlaceRow({ role, place, onPress }) {
+  const { label, prompt } = text.plan.places[role];
+  const { name, detail } = place ? placeNames(place) : { name: prompt };
+  return (
+    <Touch label={place ? `${label}: ${name}` : prompt} onPress={onPress} style={styles.row}>
+      <MarkerIcon kind={MARKER_KINDS[role]} />
+      <Stack grow gap="none">
+        <Words kind="heading" plain tone={place ? 'text' : 'quiet'} numberOfLines={2}>
+          {name}
+        </Words>
+        {detail ? (
+          <Words kind="small" tone="quiet" numberOfLines={1}>
+            {detail}
+          </Words>
+        ) : null}
+      </Stack>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: 52,
+    paddingVertical: SPACE.xs,
+  },
+});

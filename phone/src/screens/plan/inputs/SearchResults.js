@@ -1,0 +1,14 @@
+import Loading from '../../../components/Loading';
+import Notice from '../../../components/Notice';
+import text from '../../../i18n';
+import PlaceList from './PlaceList';
+
+const words = text.plan.search;
+
+export default function SearchResults({ query, places, error, onChoose }) {
+  if (error?.unreachable) return <Notice tone="caution" {...words.offline} />;
+  if (error) return <Notice tone="error" message={error.message} />;
+  if (!places) return <Loading message={words.searching} />;
+  if (places.length === 0) return <Notice {...words.none(query)} />;
+  return <PlaceList places={places} onChoose={onChoose} />;
+}

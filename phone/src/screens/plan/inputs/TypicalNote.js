@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import Button from '../../../components/Button';
+import RegionField from '../../../components/prices/RegionField';
+import Words from '../../../components/Words';
+import text from '../../../i18n';
+import { setPriceRegion, usePriceRegion } from '../../../stores/prices';
+
+/** Says that the vehicle is nobody's own, and offers the next step towards a truer figure. */
+export default function TypicalNote({ vehicle }) {
+  const { navigate } = useNavigation();
+  const { region, visiting } = usePriceRegion();
+  const { hint, addOwn } = text.plan.typical;
+  return (
+    <>
+      <Words kind="small" tone="quiet">
+        {hint}
+      </Words>
+      {visiting && vehicle.type !== 'ev' && (
+        <RegionField value={region} onChange={setPriceRegion} />
+      )}
+      {!visiting && <Button icon="plus" title={addOwn} onPress={() => navigate('VehicleEdit')} />}
+    </>
+  );
+}

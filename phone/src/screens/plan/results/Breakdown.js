@@ -1,0 +1,36 @@
+import { legsOf } from '@fueltoll/core';
+import Card from '../../../components/Card';
+import EnergyLines from '../../../components/EnergyLines';
+import FigureLine from '../../../components/FigureLine';
+import text from '../../../i18n';
+
+const words = text.plan.breakdown;
+
+/** The chosen route line by line, with what each figure rests on. */
+export default function Breakdown({ plan, option }) {
+  const legs = legsOf(option.route, plan);
+  return (
+    <>
+      {legs.length > 1 && (
+        <Card title={words.legs}>
+          {legs.map((leg, index) => (
+            <FigureLine
+              key={index}
+              name={words.leg(leg)}
+              detail={`${text.plan.routes.extent(leg)}\n${text.plan.routes.name(leg.mainRoads)}`}
+              figure={words.legTolls(leg)}
+            />
+          ))}
+        </Card>
+      )}
+      <Card title={words.title}>
+        <EnergyLines energy={option.energy} />
+        <FigureLine
+          strong
+          name={text.common.total}
+          figure={text.plan.amount(option.total, option.incomplete)}
+        />
+      </Card>
+    </>
+  );
+}

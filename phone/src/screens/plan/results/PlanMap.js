@@ -1,0 +1,27 @@
+import { placeNames, pointsOfPolyline, tripTitle } from '@fueltoll/core';
+import { useMemo } from 'react';
+import RouteMap from '../../../components/map/RouteMap';
+import text from '../../../i18n';
+import { tripPlaces } from '../tripPlaces';
+
+export default function PlanMap({ plan, routes, chosen }) {
+  const shapes = useMemo(() => routes.map(({ polyline }) => pointsOfPolyline(polyline)), [routes]);
+  const lines = routes.map((route, id) => ({
+    id,
+    points: shapes[id],
+    look: route === chosen ? 'lit' : 'dim',
+  }));
+  const ends = tripPlaces(plan).map((place) => ({
+    ...place,
+    id: place.role,
+    label: placeNames(place).name,
+  }));
+  return (
+    <RouteMap
+      label={text.plan.map(tripTitle(plan), routes.length)}
+      height={280}
+      lines={lines}
+      markers={ends}
+    />
+  );
+}

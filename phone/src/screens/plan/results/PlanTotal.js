@@ -1,0 +1,25 @@
+import TotalPanel from '../../../components/TotalPanel';
+import text from '../../../i18n';
+
+const words = text.plan.total;
+
+export default function PlanTotal({ editor: { plan, estimate }, leadWithShare }) {
+  const { passengers } = plan;
+  const { chosen } = estimate;
+  const asShare = leadWithShare && passengers > 1;
+  const details = [
+    passengers > 1 &&
+      chosen.total > 0 &&
+      (asShare ? words.ofWhole : words.each)(chosen, passengers),
+    text.plan.routes.extent(chosen.route),
+    chosen.incomplete && words.missing(chosen),
+  ];
+  return (
+    <TotalPanel
+      aria-live="polite"
+      label={asShare ? words.share : words.whole}
+      amount={text.plan.amount(asShare ? chosen.perPassenger : chosen.total, chosen.incomplete)}
+      detail={details.filter(Boolean).join('\n')}
+    ></TotalPanel>
+  );
+}

@@ -1,0 +1,22 @@
+import { planNameForm, tripTitle } from '@fueltoll/core';
+import Bound from '../../../components/form/Bound';
+import FormSheet from '../../../components/form/FormSheet';
+import useCheckedForm from '../../../hooks/useCheckedForm';
+import text from '../../../i18n';
+
+export default function NameSheet({ plan, onSave, onClose }) {
+  const form = useCheckedForm(planNameForm, { name: plan.name ?? '' });
+  const { title, label, hint } = text.plan.name;
+  return (
+    <FormSheet title={title} form={form} onSave={onSave} onClose={onClose}>
+      <Bound
+        autoFocus
+        form={form}
+        name="name"
+        label={label}
+        hint={hint}
+        placeholder={tripTitle(plan)}
+      />
+    </FormSheet>
+  );
+}

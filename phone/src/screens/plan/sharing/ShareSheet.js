@@ -1,0 +1,48 @@
+import { tripTitle } from '@fueltoll/core';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Card from '../../../components/Card';
+import TextField from '../../../components/form/TextField';
+import Sheet from '../../../components/Sheet';
+import Words from '../../../components/Words';
+import text from '../../../i18n';
+import { askToDiscard } from '../../../stores/questions';
+import { SPACE } from '../../../theme';
+import RevealedPlaces from './RevealedPlaces';
+import SendButtons from './SendButtons';
+
+const words = text.plan.share;
+
+export default function ShareSheet({ plan, chosen, onClose }) {
+  const [typed, setTyped] = useState(null);
+  const message = typed ?? words.draft({ ...plan, title: tripTitle(plan) }, chosen);
+  return (
+    <Sheet
+      title={words.title}
+      onClose={async () => (!typed || (await askToDiscard())) && onClose()}
+    >
+      <Card>
+        <Words kind="label" tone="quiet">
+          {words.reveals}
+        </Words>
+        <RevealedPlaces plan={plan} />
+        <Words kind="small" tone="quiet">
+          {words.keeps(plan)}
+        </Words>
+      </Card>
+      <TextField
+        multiline
+        label={words.message}
+        hint={words.messageHint}
+        value={message}
+        onChange={setTyped}
+        style={styles.message}
+      />
+      <SendButtons plan={plan} message={message} onSent={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { minHeight: 92, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+});

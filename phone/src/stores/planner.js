@@ -1,0 +1,37 @@
+import { placeKey } from '@fueltoll/core';
+import { create } from 'zustand';
+import { accountKey } from '../offline/keys';
+import storage from '../offline/storage';
+import { showFailure } from '../services/toasts';
+
+const MOST_RECENT_PLACES = 8;
+
+export const NEW_DRAFT = { id: null, edits: {} };
+
+const UNTOUCHED = { draft: NEW_DRAFT, recentPlaces: [] };
+
+/** What the Plan tab holds. It stays on this device. */
+export const usePlanner = create(() => UNTOUCHED);
+
+export const setTabDraft = (draft) => usePlanner.setState({ draft });
+
+export const rememberPlace = (place) =>
+  usePlanner.setState(({ recentPlaces }) => {
+    const others = recentPlaces.filter((other) => placeKey(other) !== placeKey(place));
+    return { recentPlaces: [place, ...others].slice(0, MOST_RECENT_PLACES) };
+  });
+
+/** Brings back an account's planner and stores each change to it. Returns its stop. */
+export function keepPlanner(userId) {
+  const key = accountKey(userId, 'planner');
+  let open = true;
+  storage.get(key).then((kept) => {
+    if (open && kept && usePlanner.getState() === UNTOUCHED) usePlanner.setState(kept);
+  }, showFailure);
+  const stop = usePlanner.subscribe((state) => storage.write({ [key]: state }).catch(showFailure));
+  return () => {
+    open = false;
+    stop();
+    usePlanner.setState(UNTOUCHED, true);
+  };
+}
