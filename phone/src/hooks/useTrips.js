@@ -1,7 +1,8 @@
-import { periodAround, shiftPeriod, summariseDrives } from '@fueltoll/core';
+import { likelyMerges, periodAround, shiftPeriod, summariseDrives } from '@fueltoll/core';
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo, useState } from 'react';
 import { useDriveSummaries } from '../stores/drives';
+import { useSettings } from '../stores/settings';
 import useToday from './useToday';
 
 /** The drives of one week or month, and the ways to move to another. It follows today until moved. */
@@ -13,6 +14,12 @@ export default function useTrips() {
   const period = periodAround(unit, moment ?? today);
   const { drives: all, loading, error } = useDriveSummaries(period);
   const drives = useMemo(() => (workOnly ? all.filter(({ work }) => work) : all), [all, workOnly]);
+  const { keptApart } = useSettings();
+  // By its latest drive, which is the row that a suggestion stands over.
+  const likely = useMemo(
+    () => new Map(likelyMerges(workOnly ? [] : all, keptApart).map((run) => [run.at(-1), run])),
+    [all, workOnly, keptApart],
+  );
   const holdsToday = ({ from, to }) => from <= today && today < to;
 
   function step(steps) {
@@ -24,6 +31,7 @@ export default function useTrips() {
     period,
     isCurrent: holdsToday(period),
     drives,
+    likely,
     spend: useMemo(() => summariseDrives(drives), [drives]),
     loading,
     error,

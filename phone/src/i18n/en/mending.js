@@ -23,8 +23,8 @@ export default {
     `${km(distanceKm)}${tollTotal ? ` · tolls ${shortPesos(tollTotal)}` : ''}`,
   unconfirmed: ({ split }) =>
     split?.length > 1
-      ? 'The receipt will be unconfirmed, with its split fitted to the new total.'
-      : 'The receipt will be unconfirmed.',
+      ? 'The receipt will need confirming, and its split is fitted to the new total.'
+      : 'The receipt will need confirming.',
   timeline: {
     label: (stops, tolls) =>
       `Speed over time, with ${count(stops, 'stop')} and ${count(tolls, 'toll')}`,
@@ -38,7 +38,7 @@ export default {
   effects: {
     title: 'What will change',
     prices: ({ startAt, repricedAt }) =>
-      `It is costed at this drive’s own prices, and the fares of ${day(repricedAt ?? startAt)}.`,
+      `Costs use this drive’s own prices, and the fares of ${day(repricedAt ?? startAt)}.`,
     fates: {
       corrected: ({ crossing }) =>
         `${toll(crossing)} stays as you corrected it: ${fare(crossing)}.`,
@@ -74,7 +74,7 @@ export default {
     map: 'The drive, with its first part lit',
     at: 'Cut at',
     halves: ['First drive', 'Second drive'],
-    each: 'Each of them',
+    each: 'Both drives',
     apply: 'Cut here',
     done: 'Cut into two drives',
   },

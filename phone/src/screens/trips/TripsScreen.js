@@ -1,5 +1,6 @@
 import Button from '../../components/Button';
 import ListPage from '../../components/ListPage';
+import Stack from '../../components/Stack';
 import ToggleRow from '../../components/ToggleRow';
 import useDriveNames from '../../hooks/useDriveNames';
 import useSelection from '../../hooks/useSelection';
@@ -15,7 +16,7 @@ import TripRow from './TripRow';
 
 export default function TripsScreen({ navigation }) {
   const trips = useTrips();
-  const { period, drives, workOnly } = trips;
+  const { period, drives, workOnly, likely } = trips;
   const { chosen, toggle, start, stop } = useSelection();
   const { vehicleOf } = useDriveNames();
   const merge = (parts) => navigation.navigate('Merge', { ids: parts.map(({ id }) => id).join() });
@@ -31,12 +32,15 @@ export default function TripsScreen({ navigation }) {
       data={drives}
       ListEmptyComponent={<NoTrips {...trips} />}
       renderItem={({ item }) => (
-        <TripRow
-          drive={item}
-          vehicle={vehicleOf(item)}
-          chosen={chosen?.some(({ id }) => id === item.id)}
-          onToggle={toggle}
-        />
+        <Stack gap="sm">
+          {likely.has(item) && <LikelyMerge parts={likely.get(item)} onMerge={merge} />}
+          <TripRow
+            drive={item}
+            vehicle={vehicleOf(item)}
+            chosen={chosen?.some(({ id }) => id === item.id)}
+            onToggle={toggle}
+          />
+        </Stack>
       )}
     >
       <PeriodPicker period={period} onUnit={trips.setUnit} onStep={trips.step} />
@@ -49,7 +53,6 @@ export default function TripsScreen({ navigation }) {
       {trips.canFilter && (
         <ToggleRow label={text.trips.workOnly} value={workOnly} onChange={trips.setWorkOnly} />
       )}
-      {!workOnly && <LikelyMerge drives={drives} onMerge={merge} />}
     </ListPage>
   );
 }
