@@ -2,6 +2,7 @@ import { eraseShelves, moveShelves } from '@fueltoll/core';
 import { fetchDeletion } from '../api/account';
 import { deviceKey } from '../offline/keys';
 import storage from '../offline/storage';
+import { dropRecordingOf } from '../services/recording/active';
 
 /** The email of each account that has data on this device, by its id. */
 const KEY = deviceKey('accounts');
@@ -10,6 +11,7 @@ const listAccount = async (id, email) =>
   storage.write({ [KEY]: { ...(await storage.get(KEY)), [id]: email } });
 
 export async function eraseAccountData(id) {
+  await dropRecordingOf(id);
   await eraseShelves(storage, id);
   await listAccount(id, undefined);
 }
@@ -22,7 +24,9 @@ export async function admitAccount(user) {
   const others = Object.entries((await storage.get(KEY)) ?? {}).filter(([id]) => id !== user.id);
   for (const [id, email] of others) {
     const { deleted } = await fetchDeletion(id);
-    if (!deleted && email === user.email) await moveShelves(storage, id, user.id);
+    if (!deleted && email === user.email) {
+      await storage.exclusive(() => moveShelves(storage, id, user.id));
+    }
     if (deleted || email === user.email) await eraseAccountData(id);
   }
   await listAccount(user.id, user.email);

@@ -1,0 +1,1 @@
+export { captureRef as pictureOf } from 'react-native-view-shot';
