@@ -17,6 +17,7 @@ const SETTINGS = Joi.object({
   DATABASE_URL: text,
   WEB_DIR: text.default(join(PROJECT_DIR, 'phone/dist')),
   ROAD_MAP: text,
+  DEFAULT_ROAD_MAP: text.default(join(PROJECT_DIR, '../shared/map/philippines.osm.pbf')),
   DOE_URL: text.uri({ scheme: ['http', 'https'] }).default('https://doe.gov.ph'),
   ROAD_MAP_URL: text
     .uri({ scheme: ['http', 'https'] })
@@ -49,6 +50,7 @@ export function readConfig(env = process.env) {
     databaseUrl: set.DATABASE_URL,
     webDir: resolve(set.WEB_DIR),
     roadMap: set.ROAD_MAP,
+    defaultRoadMap: set.DEFAULT_ROAD_MAP,
     doeUrl: set.DOE_URL,
     roadMapUrl: set.ROAD_MAP_URL,
     smtpUrl: set.SMTP_URL,

@@ -31,3 +31,9 @@ async function builtMap(name) {
 
 export const corridorMap = () => builtMap('luzon-corridor');
 export const countryMap = () => builtMap('philippines');
+
+/** The path of GET /routes for `{ origin, stop, dest, roundTrip }`, whose places are `{ lat, lng }`. */
+export const routesPath = (trip) =>
+  `/routes?${new URLSearchParams(
+    Object.entries(trip).map(([name, at]) => [name, at.lat ? `${at.lat},${at.lng}` : at]),
+  )}`;

@@ -1,6 +1,5 @@
 import { existsSync, statSync } from 'node:fs';
-import { join, resolve } from 'node:path';
-import { PROJECT_DIR } from '../../config.js';
+import { resolve } from 'node:path';
 import { finishEngineCalls } from '../routing/engine.js';
 import { installInBackground } from './background.js';
 import { installedFolder, mapsDirOf } from './install.js';
@@ -8,7 +7,6 @@ import { loadOutlineMap } from './outline.js';
 import { checkExtract } from './pbfReader.js';
 import { loadRoadMap, mapIdOf } from './roadMap.js';
 
-const EXTRACT_BESIDE_THE_PROJECT = join(PROJECT_DIR, '../shared/map/philippines.osm.pbf');
 const LOOK_EVERY_MS = 1000;
 
 /** Keeps up with the installed map, whoever installs it. A map that won't load changes nothing. */
@@ -29,9 +27,9 @@ async function followInstalled(mapsDir, log) {
   return { current: () => map, refresh, stop: () => clearInterval(timer) };
 }
 
-async function extractToBuild(roadMap, installed) {
-  if (roadMap) return installed?.id !== (await mapIdOf(roadMap)) && resolve(roadMap);
-  return !installed && existsSync(EXTRACT_BESIDE_THE_PROJECT) && EXTRACT_BESIDE_THE_PROJECT;
+async function extractToBuild({ roadMap, defaultRoadMap }, installed) {
+  if (roadMap) return installed?.id !== (await mapIdOf(roadMap)) && roadMap;
+  return !installed && existsSync(defaultRoadMap) && defaultRoadMap;
 }
 
 async function openRoadMap({ config, log }) {
@@ -44,7 +42,7 @@ async function openRoadMap({ config, log }) {
 
   if (roadMap) await checkExtract(roadMap);
   const installed = await followInstalled(mapsDirOf(config), log);
-  const file = await extractToBuild(roadMap, installed.current());
+  const file = await extractToBuild(config, installed.current());
   let build = file ? installInBackground(file, { config, log }) : null;
   const built = build?.done.then(installed.refresh).then(() => (build = null));
   return {

@@ -41,11 +41,12 @@ function drawExpressway(sketch, { system, plazas }) {
 function drawInterchanges(sketch, chains, plazas) {
   const closest = new Map();
   for (const end of chains.flatMap((chain) => [chain.plazas[0], chain.plazas.at(-1)])) {
-    const other = byDistanceFrom(end, plazas).find((it) => it.expressway !== end.expressway);
-    const pair = [end.expressway, other.expressway].sort().join();
-    const metres = metresBetween(end, other);
-    if (metres < (closest.get(pair)?.metres ?? INTERCHANGE_WITHIN_M))
-      closest.set(pair, { metres, ends: [end, other] });
+    for (const other of plazas.filter(({ expressway }) => expressway !== end.expressway)) {
+      const pair = [end.expressway, other.expressway].sort().join();
+      const metres = metresBetween(end, other);
+      if (metres < (closest.get(pair)?.metres ?? INTERCHANGE_WITHIN_M))
+        closest.set(pair, { metres, ends: [end, other] });
+    }
   }
   for (const { ends } of closest.values()) sketch.way(ends, { highway: 'motorway', oneway: 'no' });
 }

@@ -8,6 +8,13 @@ import { Refusal } from '#core';
 const LONGEST_HEADER = 64 * 1024;
 const LONGEST_BLOCK = 32 * 1024 * 1024;
 
+const CAUSES = {
+  ENOENT: 'there is no such file',
+  EISDIR: 'it is a folder',
+  Z_DATA_ERROR: 'it is damaged',
+  Z_BUF_ERROR: 'it is damaged',
+};
+
 export const badExtract = (file, cause) =>
   new Refusal('bad_map', `${file} cannot be used as a road map: ${cause}.`);
 
@@ -54,8 +61,7 @@ async function withBlocks(file, use) {
     handle = await open(file);
     return await use(await listBlocks(handle), handle);
   } catch (error) {
-    const causes = { ENOENT: 'there is no such file', Z_DATA_ERROR: 'it is damaged' };
-    throw badExtract(file, causes[error.code] ?? error.message);
+    throw badExtract(file, CAUSES[error.code] ?? error.message);
   } finally {
     await handle?.close();
   }

@@ -1,12 +1,14 @@
-import { groupBy, metresBetween } from '#core';
+import { groupBy, metresBetween, sumOf } from '#core';
 import { readTable } from '../maps/tables.js';
 import { loadTollTables } from '../tolls/tables.js';
 import { KINDS } from './kinds.js';
 import { BEST_KNOWN, cityNamed, readPosition, TOWNS, townsNear } from './towns.js';
 import { wordsOf } from './words.js';
 
-// An entry is `{ name, detail, kind, lat, lng }` as shown, with its `weight`, the `names` that find
-// it, and the `neighbours` that it may lie in although their centres are not the nearest.
+// An entry is `{ name, detail, kind, lat, lng }` as shown, with its `weight` and the texts that find
+// it: `names`, `setting` (town, province, road) and `neighbours`, other towns that it may lie in.
+
+const { landmarks, otherTownNames } = readTable('placeNames');
 
 const SAME_PLACE_M = 1500;
 const NEIGHBOURS = 3;
@@ -20,21 +22,29 @@ function fameOf(town) {
   return (town?.kind === 'city' ? 0.2 : 0) + (town?.region === 'NCR' ? 0.2 : 0);
 }
 
+const bareName = ({ name }) => name.replace(/ City$/, '');
+const labelOf = ({ name, province }) => `${name}, ${province}`;
+
 const fromTown = (town) => ({
   ...town,
-  names: [town.name.replace(/ City$/, '')],
+  names: [bareName(town), ...(otherTownNames[labelOf(town)] ?? [])],
   detail: town.province,
+  setting: town.province,
   weight: KINDS[town.kind].weight + 10 * fameOf(town),
 });
 
-const fromLandmark = ({ name, town, kind, at }) => ({
-  name,
-  names: [name],
-  detail: `${town}, ${cityNamed(town).province}`,
-  kind,
-  ...readPosition(at),
-  weight: LANDMARK_WEIGHT,
-});
+/** A province is no place to drive to, so its name finds its best-known town, or its most central. */
+function fromProvince([province, towns]) {
+  const remoteness = (town) => sumOf(towns, (other) => metresBetween(town, other));
+  const [seat] = towns.toSorted((a, b) => fameOf(b) - fameOf(a) || remoteness(a) - remoteness(b));
+  return { ...fromTown(seat), names: [province], setting: 'province', weight: LANDMARK_WEIGHT };
+}
+
+function fromLandmark({ names, city, kind, at }) {
+  const detail = labelOf(cityNamed(city));
+  const facts = { name: names[0], detail, kind, ...readPosition(at) };
+  return { ...facts, names, setting: detail, weight: LANDMARK_WEIGHT };
+}
 
 /** Without boundaries, the town that a place lies in is not known: only the nearest is. */
 function besideTown(place) {
@@ -43,8 +53,9 @@ function besideTown(place) {
     ...place,
     name: place.names[0],
     town,
-    detail: town ? `near ${town.name}, ${town.province}` : '',
-    neighbours: others.map(({ name }) => name).join(' '),
+    detail: town ? `near ${labelOf(town)}` : '',
+    setting: town ? `${labelOf(town)} ${town.kind}` : '',
+    neighbours: others.map(({ name, kind }) => `${name} ${kind}`).join(' '),
     weight: KINDS[place.kind].weight + 3 * fameOf(town),
   };
 }
@@ -56,14 +67,16 @@ function plazaEntries() {
     .map(({ name, expressway, lat, lng }) => {
       const entry = besideTown({ names: [name], kind: 'plaza', lat, lng });
       const road = systems.find(({ id }) => id === expressway).name;
-      return { ...entry, name: `${name} Toll Plaza`, detail: `${road}, ${entry.detail}` };
+      const detail = `${road}, ${entry.town.province}`;
+      return { ...entry, name: `${name} Toll Plaza`, detail, setting: `${road} ${entry.setting}` };
     });
 }
 
 /** The places of the project's own tables, which need no road map. */
 export const ownEntries = () => [
   ...TOWNS.map(fromTown),
-  ...readTable('placeNames').landmarks.map(fromLandmark),
+  ...[...groupBy(TOWNS, ({ province }) => province)].map(fromProvince),
+  ...landmarks.map(fromLandmark),
   ...plazaEntries(),
 ];
 
@@ -73,7 +86,7 @@ function withBearing(entry) {
   const eighths = Math.atan2(entry.lng - town.lng, entry.lat - town.lat) / (Math.PI / 4);
   const km = Math.ceil(metresBetween(entry, town) / 1000);
   const from = `${km} km ${COMPASS.at(Math.round(eighths))} of`;
-  return { ...entry, detail: `${from} ${town.name}, ${town.province}` };
+  return { ...entry, detail: `${from} ${labelOf(town)}` };
 }
 
 /** Namesakes beside one town are told apart by where they lie from it. */

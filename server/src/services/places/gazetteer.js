@@ -1,4 +1,5 @@
 import { KINDS } from './kinds.js';
+import { indexShortenings } from './slips.js';
 import { wordsOf } from './words.js';
 
 /** A row's words come in three runs: its name; its kind, town and province; neighbouring towns. */
@@ -8,19 +9,25 @@ const KIND_NAMES = Object.keys(KINDS);
 
 /** Lists of numbers as one array, `items`, with list `n` from `starts[n]` up to `starts[n + 1]`. */
 function pack(lists) {
-  const starts = new Uint32Array(lists.length + 1);
+  const starts = new Int32Array(lists.length + 1);
   lists.forEach((list, index) => (starts[index + 1] = starts[index] + list.length));
-  const items = new Uint32Array(starts.at(-1));
+  const items = new Int32Array(starts.at(-1));
   lists.forEach((list, index) => items.set(list, starts[index]));
   return { starts, items };
 }
 
-function runsOf({ foundAs, kind, detail, neighbours = '' }) {
+function runsOf({ foundAs, kind, setting, neighbours = '' }) {
   const seen = new Set();
-  const setting = `${KINDS[kind].words} ${detail.replace(/^\d+ km \w+ of/, 'near')}`;
-  return [foundAs, setting, `${neighbours} ${detail}`].map((text) =>
+  return [foundAs, `${KINDS[kind].words} ${setting}`, neighbours].map((text) =>
     wordsOf(text).filter((word) => !seen.has(word) && seen.add(word)),
   );
+}
+
+/** The distinct texts in order, and a function from each to its place among them. */
+function numberTexts(texts) {
+  const distinct = [...new Set(texts)].sort();
+  const ids = new Map(distinct.map((text, id) => [text, id]));
+  return [distinct, (text) => ids.get(text)];
 }
 
 /**
@@ -31,22 +38,24 @@ export function buildGazetteer(entries) {
   const rows = entries
     .flatMap((entry) => entry.names.map((foundAs) => ({ ...entry, foundAs })))
     .sort((a, b) => b.weight - a.weight);
-  const runs = rows.flatMap(runsOf);
-  const words = [...new Set(runs.flat())].sort();
-  const wordIds = new Map(words.map((word, id) => [word, id]));
-  const numbered = runs.map((run) => run.map((word) => wordIds.get(word)));
-  const rowsByWord = words.map(() => []);
-  numbered.forEach((run, at) => run.forEach((id) => rowsByWord[id].push(Math.floor(at / RUNS))));
-  const details = [...new Set(rows.map(({ detail }) => detail))];
-  const detailIds = new Map(details.map((detail, id) => [detail, id]));
+  const written = rows.flatMap(runsOf);
+  const [words, idOfWord] = numberTexts(written.flat());
+  const [details, idOfDetail] = numberTexts(rows.map(({ detail }) => detail));
+  const runs = written.map((run) => run.map(idOfWord));
+  const [named, setIn] = [words.map(() => []), words.map(() => [])];
+  runs.forEach((run, at) => {
+    for (const id of run) (at % RUNS === 0 ? named : setIn)[id].push(Math.floor(at / RUNS));
+  });
   return {
     words,
-    wordIds,
-    runs: pack(numbered),
-    rowsByWord: pack(rowsByWord),
+    shortenings: indexShortenings(words),
+    marks: new Int32Array(words.length),
+    runs: pack(runs),
+    rowsNamed: pack(named),
+    rowsSetIn: pack(setIn),
     names: rows.map(({ name }) => name),
     details,
-    detailIds: Uint32Array.from(rows, ({ detail }) => detailIds.get(detail)),
+    detailIds: Int32Array.from(rows, ({ detail }) => idOfDetail(detail)),
     kinds: Uint8Array.from(rows, ({ kind }) => KIND_NAMES.indexOf(kind)),
     weights: Float32Array.from(rows, ({ weight }) => weight),
     lats: Float64Array.from(rows, ({ lat }) => lat),

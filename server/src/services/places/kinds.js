@@ -32,12 +32,16 @@ const MARKS = Object.entries(KINDS).flatMap(([kind, { tags }]) =>
   Object.entries(tags).map(([key, values]) => ({ kind, key, values })),
 );
 
-/** Lines, and the fittings along them. Toll plazas come from the toll tables instead. */
+/** Plazas and provinces come from the project's own tables. */
+const isLeftToTheTables = ({ barrier, place }) =>
+  barrier === 'toll_booth' || /^(country|region|state|province)$/.test(place);
+
+/** Lines, and the fittings along them. */
 const NOT_PLACES = ['highway', 'railway', 'waterway', 'route', 'boundary', 'power', 'aeroway'];
 
 /** The kind of place that a map feature is, if it is one. */
 export function kindOf(tags) {
-  if (!tags.name || tags.barrier === 'toll_booth') return null;
+  if (!tags.name || isLeftToTheTables(tags)) return null;
   const mark = MARKS.find(({ key, values }) => key in tags && values.test(tags[key]));
   return mark?.kind ?? (NOT_PLACES.some((key) => key in tags) ? null : 'spot');
 }

@@ -1,11 +1,13 @@
-import { groupBy, metresBetween, METRES_PER_DEGREE } from '#core';
+import { metresBetween, METRES_PER_DEGREE } from '#core';
 import { ownEntries } from './entries.js';
 import { buildGazetteer, placeAt } from './gazetteer.js';
 import { KINDS } from './kinds.js';
-import { matchRows, MOST_PLACES } from './match.js';
+import { bestMatches } from './match.js';
+import { slipsInBeginnings, slipsInWords } from './slips.js';
 import { respacingsOf, spellOut, splitWords } from './words.js';
 
-const IDLE_WORDS = new Set(['philippines']);
+/** What our own labels add to a name, and what a pasted address ends in. */
+const NOT_PART_OF_A_NAME = /\b(near|\d+ km [NESW]+ of) |(?<!the)[, ]philippines\W*$/gi;
 const LONGEST_RESPACED = 30;
 const NEAR_ENOUGH = [
   { weight: KINDS.barangay.weight, metres: 2000 },
@@ -19,24 +21,15 @@ function gazetteersOf(map) {
   return map.places ? [ownPlaces, map.places] : [ownPlaces];
 }
 
-const matchesOf = (map, readings, slips) =>
-  readings
-    .flatMap((words) =>
-      gazetteersOf(map).flatMap((gazetteer) =>
-        matchRows(gazetteer, words, slips).map((match) => ({ gazetteer, ...match })),
-      ),
-    )
-    .sort((a, b) => b.score - a.score);
-
-function findMatches(map, typed) {
+function findMatches(gazetteers, typed) {
   // "moa" is the Mall of Asia, and also the start of Moalboal.
   const spelled = spellOut(typed);
   const readings = spelled.join() === typed.join() ? [typed] : [spelled, typed];
-  const matches = matchesOf(map, readings, 'inWords');
+  const matches = bestMatches(gazetteers, readings, slipsInWords);
   if (matches.length > 0) return matches;
   const respacings = typed.join().length <= LONGEST_RESPACED ? respacingsOf(typed) : [];
-  const respaced = matchesOf(map, respacings, 'none').filter(({ isWhole }) => isWhole);
-  return respaced.length > 0 ? respaced : matchesOf(map, readings, 'inBeginnings');
+  const respaced = bestMatches(gazetteers, respacings).filter(({ isWhole }) => isWhole);
+  return respaced.length > 0 ? respaced : bestMatches(gazetteers, readings, slipsInBeginnings);
 }
 
 /** Someone who typed Cubao in full did not mean Lubao. */
@@ -45,15 +38,12 @@ const isBeyondDoubt = ({ gazetteer, row, isWhole, hasSlip }) =>
 
 /** The places for what has been typed so far, best first. */
 export function searchPlaces(map, text) {
-  const typed = splitWords(text).filter((word, index) => index === 0 || !IDLE_WORDS.has(word));
+  const typed = splitWords(text.replace(NOT_PART_OF_A_NAME, ' '));
   if (typed.length === 0) return [];
-  const matches = findMatches(map, typed);
-  const places = matches
+  const matches = findMatches(gazetteersOf(map), typed);
+  return matches
     .filter(({ hasSlip }) => !hasSlip || !isBeyondDoubt(matches[0]))
     .map(({ gazetteer, row }) => placeAt(gazetteer, row));
-  return [...groupBy(places, ({ label, lat }) => label + lat).values()]
-    .map(([place]) => place)
-    .slice(0, MOST_PLACES);
 }
 
 function nearestWithin(map, point, { weight, metres }) {

@@ -9,3 +9,9 @@ export function firstIndex(sorted, value) {
   }
   return low;
 }
+
+/** The range of a sorted list of words that begins with `text`. */
+export const beginningWith = (words, text) => ({
+  from: firstIndex(words, text),
+  to: firstIndex(words, `${text}\uffff`),
+});

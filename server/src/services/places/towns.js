@@ -20,7 +20,11 @@ export const TOWNS = Object.entries(readTable('towns').regions).flatMap(([region
   ]),
 );
 
-export const cityNamed = (name) => TOWNS.find((town) => town.kind === 'city' && town.name === name);
+/** By its name or, where two cities share that, by "Name, Province". */
+export const cityNamed = (text) =>
+  TOWNS.find(
+    ({ kind, name, province }) => kind === 'city' && [name, `${name}, ${province}`].includes(text),
+  );
 
 /** The maps give no populations, so this list stands in for them. The best known is first. */
 export const BEST_KNOWN = readTable('placeNames').bestKnownCities.map(cityNamed);
