@@ -1,0 +1,62 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  BAGUIO,
+  EXPRESSWAY,
+  QUEZON_CITY,
+  TARLAC,
+  TOLL_FREE,
+} from '../../../core/test/support/routes';
+
+export const VIOS = { id: 'vios', name: 'Vios', type: 'petrol', kmPerL: 12 };
+
+const priceRow = (region, common) => ({
+  region,
+  grade: 'RON 95',
+  date: '2026-12-29',
+  low: 1,
+  high: 200,
+  common,
+});
+
+/** Teaches a fake server the planner's calls. A test can change the `routes` and `price` returned. */
+export function servePlanning(server, routes = [EXPRESSWAY, TOLL_FREE]) {
+  const world = { routes, price: 60 };
+  const named = (typed) =>
+    [QUEZON_CITY, BAGUIO, TARLAC].filter(({ label }) => label.startsWith(typed));
+  Object.assign(server.routes, {
+    'GET /routes': () => ({ data: { routes: world.routes } }),
+    'GET /places': ({ query }) => ({ data: { places: named(query.q) } }),
+    'GET /places/nearest': () => ({ data: { place: QUEZON_CITY } }),
+    'GET /prices': ({ query }) => ({
+      data: { observations: [priceRow(query.region, world.price)] },
+    }),
+  });
+  return world;
+}
+
+export const routeCalls = (server) => server.calls.filter(({ name }) => name === 'GET /routes');
+
+export async function press(name, role = 'button') {
+  const target = (await screen.findAllByRole(role, { name })).at(-1);
+  await act(async () => void fireEvent.press(target));
+}
+
+export async function fill(label, typed) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(field, typed));
+}
+
+export const see = async (words) =>
+  expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
+
+export async function choosePlace(opener, { label }) {
+  await press(opener);
+  await fill('Place or coordinates', label.slice(0, 4));
+  await press(label);
+}
+
+export async function planToBaguio() {
+  await press('Plan', 'tab');
+  await choosePlace('Where from?', QUEZON_CITY);
+  await choosePlace('Where to?', BAGUIO);
+}
