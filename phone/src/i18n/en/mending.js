@@ -37,8 +37,8 @@ export default {
   },
   effects: {
     title: 'What will change',
-    prices: ({ startAt, repricedAt }) =>
-      `Costs use this drive’s own prices, and the fares of ${day(repricedAt ?? startAt)}.`,
+    prices: ({ startAt, repricedAt, tollTotal }) =>
+      `Costs use this drive’s own prices${tollTotal ? `, and the fares of ${day(repricedAt ?? startAt)}` : ''}.`,
     fates: {
       corrected: ({ crossing }) =>
         `${toll(crossing)} stays as you corrected it: ${fare(crossing)}.`,
@@ -99,6 +99,7 @@ export default {
     apply: 'Merge into one drive',
     done: 'Drives merged',
   },
+  badges: { crop: 'Cropped', cut: 'Cut', merge: 'Merged', import: 'Imported' },
   card: {
     title: 'Mend this drive',
     crop: ({ sources: [full] }) =>
