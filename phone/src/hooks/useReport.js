@@ -1,23 +1,19 @@
-import { listDrives, periodAround, reportOn, spendByDay } from '@fueltoll/core';
-import { isValid } from 'date-fns/isValid';
+import { isDay, listDrives, localDay, periodAround, reportOn, spendByDay } from '@fueltoll/core';
+import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
 import { useDriveSummaries } from '../stores/drives';
 import { useRecords } from '../stores/records';
 
 export const reportParams = ({ unit, from }, workOnly) => ({
   unit,
-  from: String(from),
+  from: localDay(from),
   work: workOnly ? 'yes' : undefined,
 });
 
 /** The report that `reportParams` name. They can come from an address, so anything else means this week. */
 export default function useReport({ unit, from, work } = {}) {
   const period = useMemo(
-    () =>
-      periodAround(
-        unit === 'month' ? unit : 'week',
-        isValid(Number(from)) ? Number(from) : Date.now(),
-      ),
+    () => periodAround(unit === 'month' ? unit : 'week', isDay(from) ? parseISO(from) : Date.now()),
     [unit, from],
   );
   const { drives: all, loading, error } = useDriveSummaries(period);

@@ -1,14 +1,14 @@
-import { nextDigest, summariseDrives } from '@fueltoll/core';
+import { inTurn, nextDigest, summariseDrives } from '@fueltoll/core';
 import text from '../i18n';
 import { loadDriveSummaries } from '../stores/drives';
 import { useSession } from '../stores/session';
 import { getSettings } from '../stores/settings';
-import { cancelNotification, notifyAt, onNotificationTap } from './notifications';
+import { askToNotify, cancelNotification, notifyAt, onNotificationTap } from './notifications';
 import { showFailure } from './toasts';
 
 const ID = 'weekly-digest';
 
-let lastUpdate = Promise.resolve();
+const takeTurn = inTurn();
 
 async function scheduleOrCancel() {
   const wanted = useSession.getState().status === 'signedIn' && getSettings().digestOn;
@@ -20,8 +20,9 @@ async function scheduleOrCancel() {
 }
 
 /** A notification's text is fixed once it is scheduled, so this runs again whenever drives change. */
-export function updateDigest() {
-  lastUpdate = lastUpdate.then(scheduleOrCancel).catch(showFailure);
-}
+export const updateDigest = () => takeTurn(scheduleOrCancel).catch(showFailure);
+
+/** The setting syncs, so it can come on where this phone was never asked to allow notifications. */
+export const askForDigest = () => askToNotify().then(updateDigest, showFailure);
 
 export const onDigestTap = (listener) => onNotificationTap(ID, listener);

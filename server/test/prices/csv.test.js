@@ -42,7 +42,10 @@ test('one bad row refuses the file, by its number and its fault', async () => {
     ['CAR,,Diesel,2025-03-04,60,50,', 'its prices are not in the order low, common, high (60, 50)'],
     ['CAR,,Diesel,2025-03-04,50,55,52,60', 'it has more cells than there are columns'],
     ['CAR,,Diesel,2205-03-05,50,60,55', '2205-03-05 is not between 2000-01-01 and today'],
-    ['CAR,?,Diesel,2025-03-04,50,60,55', 'its city is not a name of at most 100 characters'],
+    [
+      'CAR,?,Diesel,2025-03-04,50,60,55',
+      'its city is not a name in Latin letters, at most 100 long',
+    ],
     ['NCR,,Diesel,2025-03-05,,,56', 'row 2 has other figures for this place and week'],
   ]) {
     await assert.rejects(read(`${CLEAN}\n${row}`), { message: `In row 4: ${fault}.` });

@@ -18,7 +18,8 @@ export default function RegionPrompt({ rates }) {
   const fuel = rates?.find(({ kind }) => kind === 'fuel');
   if (!fuel) return null;
 
-  if (!region && fuel.unitPrice == null) {
+  const stale = fuel.priceDate && isStalePrice(fuel.priceDate, today);
+  if (!region && (fuel.unitPrice == null || stale)) {
     return (
       <Card title={text.prices.prompt.title}>
         <RegionField hint={text.prices.prompt.hint} onChange={choose} />
@@ -26,7 +27,6 @@ export default function RegionPrompt({ rates }) {
     );
   }
 
-  const stale = fuel.priceDate && isStalePrice(fuel.priceDate, today);
   const remark = stale ? text.prices.prompt.stale(fuel.priceDate) : text.prices.references;
   return (
     <ListCard>

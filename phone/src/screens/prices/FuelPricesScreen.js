@@ -33,8 +33,8 @@ const renderObservation = ({ item }) => (
 export default function FuelPricesScreen() {
   const mine = usePriceRegion().region;
   const vehicle = useDefaultVehicle();
-  const [region, setRegion] = useState(mine ?? FIRST_REGION);
-  const [grade, setGrade] = useState(gradeOf(vehicle ?? {}));
+  const [region = mine ?? FIRST_REGION, setRegion] = useState();
+  const [grade = gradeOf(vehicle ?? {}), setGrade] = useState();
   const [city, setCity] = useState('');
   const copy = useObservations(region);
   const found = useMemo(

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import useToday from '../../hooks/useToday';
 import { navigationRef } from '../../navigation/navigate';
-import { onDigestTap, updateDigest } from '../../services/digest';
+import { askForDigest, onDigestTap, updateDigest } from '../../services/digest';
 import { onDrivesChanged } from '../../stores/drives';
 import { useSettings } from '../../stores/settings';
 
@@ -10,6 +10,10 @@ const openHome = () => navigationRef.navigate('Tabs', { screen: 'Home' }, { pop:
 export default function DigestWatcher() {
   const { digestOn } = useSettings();
   const today = useToday();
+
+  useEffect(() => {
+    if (digestOn) askForDigest();
+  }, [digestOn]);
 
   useEffect(() => {
     updateDigest();

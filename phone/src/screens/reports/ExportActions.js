@@ -21,7 +21,8 @@ export default function ExportActions({ period, drives, workOnly }) {
   const words = text.reports.export;
 
   async function share(kind) {
-    const name = `${kind}-${localDay(period.from)}-to-${localDay(period.to - 1)}.csv`;
+    const days = `${localDay(period.from)}-to-${localDay(period.to - 1)}`;
+    const name = `${workOnly ? 'work-' : ''}${kind}-${days}.csv`;
     await shareTextFile({ name, text: WRITERS[kind](drives, vehicles), mimeType: 'text/csv' });
     setChoosing(false);
   }

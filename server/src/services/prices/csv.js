@@ -10,7 +10,7 @@ const MOST_TITLE_ROWS = 20;
 const MOST_ROWS = 250_000;
 const NOTHING = /^(-|–|none|null|#?n\/?a)$/i;
 
-const tidy = (cell = '') => cell.normalize().replace(/\s+/g, ' ').trim().replace(NOTHING, '');
+const tidy = (cell = '') => cell.normalize('NFKC').replace(/\s+/g, ' ').trim().replace(NOTHING, '');
 
 function findHeader(text) {
   for (const delimiter of [',', ';', '\t', '|']) {

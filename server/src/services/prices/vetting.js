@@ -19,7 +19,7 @@ function problemOf({ city, date, low, high, common }, today) {
     return `its prices are not in the order low, common, high (${prices.join(', ')})`;
   }
   if (city != null && !(PLACE_NAME.test(city) && placeKey(city))) {
-    return 'its city is not a name of at most 100 characters';
+    return 'its city is not a name in Latin letters, at most 100 long';
   }
   if (date < FIRST_DAY || date > today) return `${date} is not between ${FIRST_DAY} and today`;
 }
