@@ -1,10 +1,10 @@
 import { sumOf } from '#core';
-import { KINDS } from './kinds.js';
 import { EQUALS, MOST_WORDS, mostPoints, scoreRow, SLIPS } from './score.js';
 import { beginningWith } from './sorted.js';
 
 const MOST_PLACES = 10;
-const KIND_WORDS = new Set(Object.values(KINDS).flatMap(({ words }) => words.split(' ')));
+/** A name that shares only such a word with what was typed is not the one meant. */
+const FILLERS = new Set(['barangay', 'city', 'of', 'plaza', 'the', 'toll', 'town']);
 
 /** Marks the words that the typed word at `index` matches, and gives their ranges of ids. */
 function markWords(gazetteer, typed, index, findSlips) {
@@ -41,15 +41,15 @@ function keepIfBetter(best, match) {
 }
 
 function addMatches(best, gazetteer, words, findSlips) {
-  const { marks, weights, rowsSetIn } = gazetteer;
+  const { marks, weights, rowsNamed } = gazetteer;
   const all = (1 << words.length) - 1;
-  const telling = words.reduce((bits, word, at) => bits | (!KIND_WORDS.has(word) << at), 0) || all;
+  const telling = words.reduce((bits, word, at) => bits | (!FILLERS.has(word) << at), 0) || all;
   const rangesByWord = words.map((word, index) => markWords(gazetteer, word, index, findSlips));
   const scoreToBeat = () => (best.length < MOST_PLACES ? -Infinity : best[MOST_PLACES - 1].score);
 
   for (const { lists, from, to } of fewestCandidates(gazetteer, rangesByWord, telling)) {
     for (let id = from; id < to; id += 1) {
-      const most = mostPoints(lists === rowsSetIn || marks[id] > all);
+      const most = mostPoints(marks[id], all, lists === rowsNamed);
       for (let at = lists.starts[id]; at < lists.starts[id + 1]; at += 1) {
         // A word's rows come weightiest first, so the rest cannot catch up either.
         if (weights[lists.items[at]] + most <= scoreToBeat()) break;

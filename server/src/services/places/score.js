@@ -16,8 +16,12 @@ const POINTS = {
   slip: -45,
 };
 
-export const mostPoints = (canBeWhole) =>
-  POINTS.shareOfName + POINTS.sameStart + POINTS.wholeWords + (canBeWhole ? POINTS.wholeName : 0);
+/** The most that a row can gain through a word with this mark, in its name or its setting. */
+export function mostPoints(mark, all, isInName) {
+  const wholeName = mark > all || !isInName ? POINTS.wholeName : 0;
+  const slip = mark & all ? 0 : POINTS.slip;
+  return POINTS.shareOfName + POINTS.sameStart + POINTS.wholeWords + wholeName + slip;
+}
 
 function marksOfRun({ starts, items }, marks, run) {
   let found = 0;

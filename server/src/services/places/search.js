@@ -3,7 +3,7 @@ import { ownEntries } from './entries.js';
 import { buildGazetteer, placeAt } from './gazetteer.js';
 import { KINDS } from './kinds.js';
 import { bestMatches } from './match.js';
-import { slipsInBeginnings, slipsInWords } from './slips.js';
+import { likelySlips, unlikelySlips } from './slips.js';
 import { respacingsOf, spellOut, splitWords } from './words.js';
 
 /** What our own labels add to a name, and what a pasted address ends in. */
@@ -25,11 +25,11 @@ function findMatches(gazetteers, typed) {
   // "moa" is the Mall of Asia, and also the start of Moalboal.
   const spelled = spellOut(typed);
   const readings = spelled.join() === typed.join() ? [typed] : [spelled, typed];
-  const matches = bestMatches(gazetteers, readings, slipsInWords);
+  const matches = bestMatches(gazetteers, readings, likelySlips);
   if (matches.length > 0) return matches;
   const respacings = typed.join().length <= LONGEST_RESPACED ? respacingsOf(typed) : [];
   const respaced = bestMatches(gazetteers, respacings).filter(({ isWhole }) => isWhole);
-  return respaced.length > 0 ? respaced : bestMatches(gazetteers, readings, slipsInBeginnings);
+  return respaced.length > 0 ? respaced : bestMatches(gazetteers, readings, unlikelySlips);
 }
 
 /** Someone who typed Cubao in full did not mean Lubao. */
@@ -41,9 +41,12 @@ export function searchPlaces(map, text) {
   const typed = splitWords(text.replace(NOT_PART_OF_A_NAME, ' '));
   if (typed.length === 0) return [];
   const matches = findMatches(gazetteersOf(map), typed);
+  const wanted = text.trim().toLowerCase();
+  const isTypedOut = ({ label }) => label.toLowerCase() === wanted;
   return matches
     .filter(({ hasSlip }) => !hasSlip || !isBeyondDoubt(matches[0]))
-    .map(({ gazetteer, row }) => placeAt(gazetteer, row));
+    .map(({ gazetteer, row }) => placeAt(gazetteer, row))
+    .sort((a, b) => isTypedOut(b) - isTypedOut(a));
 }
 
 function nearestWithin(map, point, { weight, metres }) {

@@ -6,8 +6,6 @@ import { beginningWith, firstIndex } from './sorted.js';
 const SHORTEST = 3;
 const IDS_PER_HASH = 2 ** 22;
 
-const canSlip = (word) => word.length >= SHORTEST && !/\d/.test(word);
-
 /** A hash of the word without each of its letters in turn, and of the whole word. */
 function shorteningsOf(word) {
   const hashes = [];
@@ -34,9 +32,8 @@ function isOneSlip(typed, word, agree) {
   return after(1, 1) || after(1, 0) || after(0, 1) || (isSwap && after(2, 2));
 }
 
-/** The ids of the words that are one slip from a typed word. */
-export function slipsInWords({ words, shortenings }, typed) {
-  if (!canSlip(typed)) return [];
+function wordsOneSlipFrom({ words, shortenings }, typed) {
+  if (/\d/.test(typed)) return [];
   const ids = new Set();
   for (const hash of shorteningsOf(typed)) {
     for (let at = firstIndex(shortenings, hash); shortenings[at] < hash + IDS_PER_HASH; at += 1)
@@ -45,12 +42,16 @@ export function slipsInWords({ words, shortenings }, typed) {
   return [...ids].filter((id) => isOneSlip(typed, words[id], (a, b) => a === b));
 }
 
-/** The same for a word half typed. This is a scan, so the first letter is trusted. */
-export function slipsInBeginnings({ words }, typed) {
+/** The ids of the words that a typed word may well be a slip for. */
+export const likelySlips = (gazetteer, typed) =>
+  typed.length < SHORTEST ? [] : wordsOneSlipFrom(gazetteer, typed);
+
+/** A last resort: slips in the shortest words, and in words half typed after a right first letter. */
+export function unlikelySlips(gazetteer, typed) {
+  if (typed.length <= SHORTEST) return wordsOneSlipFrom(gazetteer, typed);
   const ids = [];
-  if (!canSlip(typed.slice(1))) return ids;
-  const { from, to } = beginningWith(words, typed[0]);
+  const { from, to } = beginningWith(gazetteer.words, typed[0]);
   for (let id = from; id < to; id += 1)
-    if (isOneSlip(typed, words[id], (a, b) => a.startsWith(b))) ids.push(id);
+    if (isOneSlip(typed, gazetteer.words[id], (a, b) => a.startsWith(b))) ids.push(id);
   return ids;
 }

@@ -39,11 +39,14 @@ export function encodeShapes(shapes) {
   return bytes.toString('latin1', 0, count);
 }
 
-export const shapeOf = (points) =>
-  Int32Array.from(
-    points.flatMap(({ lat, lng }) => [lat, lng]),
-    (degrees) => Math.round(degrees * UNITS_PER_DEGREE),
-  );
+export function shapeOf(points) {
+  const shape = new Int32Array(2 * points.length);
+  points.forEach(({ lat, lng }, at) => {
+    shape[2 * at] = Math.round(lat * UNITS_PER_DEGREE);
+    shape[2 * at + 1] = Math.round(lng * UNITS_PER_DEGREE);
+  });
+  return shape;
+}
 
 export function pointsOf(shape) {
   const points = new Array(shape.length / 2);
