@@ -10,12 +10,21 @@ import EmailSignIn from './EmailSignIn';
 import GoogleButton from './GoogleButton';
 import LinkArrival from './LinkArrival';
 
-export default function SignInScreen({ route }) {
+export default function SignInScreen({ route, navigation }) {
   const notice = useSession((session) => session.notice);
   const online = useOnline();
   const token = route.params?.token;
   return (
-    <Page banner={<Banner emoji="🛣️" pill={text.common.appName} {...text.account.welcome} />}>
+    <Page
+      banner={
+        <Banner
+          back={navigation.canGoBack()}
+          emoji="🛣️"
+          pill={text.common.appName}
+          {...text.account.welcome}
+        />
+      }
+    >
       {notice && <Notice message={notice} />}
       {!online && <Notice tone="caution" message={text.account.offline} />}
       {token ? <LinkArrival key={token} token={token} /> : null}
