@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, inArray, like, or, sql } from 'drizzle-orm';
+import { and, asc, count, desc, eq, like, or, sql } from 'drizzle-orm';
 import { profileSamples as samples } from './tables.js';
 
 const kmPerLAt = (percentile) =>
@@ -33,16 +33,21 @@ export const findProfiles = (db, { type, key, keyParts = [] }, limit) =>
 
 export const findSamplesOf = (db, userId) =>
   db
-    .select({ vehicleId: samples.vehicleId, makeModel: samples.makeModel, kmPerL: samples.kmPerL })
+    .select({
+      vehicleId: samples.vehicleId,
+      makeModel: samples.makeModel,
+      type: samples.type,
+      kmPerL: samples.kmPerL,
+    })
     .from(samples)
     .where(eq(samples.userId, userId));
 
 const dropSamples = (db, userId, condition) =>
   db.delete(samples).where(and(eq(samples.userId, userId), condition));
 
-/** With no `vehicleIds`, all of the user's. */
-export const dropSamplesOf = (db, userId, vehicleIds) =>
-  dropSamples(db, userId, vehicleIds && inArray(samples.vehicleId, vehicleIds));
+/** With no `vehicleId`, all of the user's. */
+export const dropSamplesOf = (db, userId, vehicleId) =>
+  dropSamples(db, userId, vehicleId && eq(samples.vehicleId, vehicleId));
 
 /** Takes the place of the user's earlier sample of this vehicle, and of this model. */
 export async function putSample(tx, sample) {

@@ -31,7 +31,7 @@ export default function profilesRouter(context) {
       response.json({ sample });
     })
     .delete('/account/samples/:vehicleId', signedIn, async ({ user, params }, response) => {
-      await dropSamplesOf(db, user.id, [checked(sampleAddressSchema, params).vehicleId]);
+      await dropSamplesOf(db, user.id, checked(sampleAddressSchema, params).vehicleId);
       response.sendStatus(204);
     });
 }

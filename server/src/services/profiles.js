@@ -58,16 +58,20 @@ export const publishSample = (db, userId, { vehicleId, kmPerL, ...name }) =>
         `One account can publish ${MOST_SAMPLES_A_USER} models. Withdraw one first.`,
       );
     }
-    return { vehicleId, makeModel, kmPerL };
+    return { vehicleId, makeModel, ...measured };
   });
 
-/** Withdraws what these newly stored sync changes take away the consent for, or the vehicle of. */
+const endsConsent = ({ type, record }) =>
+  type === 'setting' && record.id === 'contributeOn' && (record.deletedAt || !record.value);
+
+/** Follows newly stored sync changes: a sample goes with the consent, its vehicle, or that vehicle's type. */
 export async function withdrawLapsedSamples(tx, userId, changes) {
-  const endsConsent = ({ type, record }) =>
-    type === 'setting' && record.id === 'contributeOn' && (record.deletedAt || !record.value);
-  const deletedVehicles = changes
-    .filter(({ type, record }) => type === 'vehicle' && record.deletedAt)
-    .map(({ record }) => record.id);
-  if (changes.some(endsConsent)) await dropSamplesOf(tx, userId);
-  else if (deletedVehicles.length > 0) await dropSamplesOf(tx, userId, deletedVehicles);
+  if (changes.some(endsConsent)) return dropSamplesOf(tx, userId);
+  const vehicles = changes.filter(({ type }) => type === 'vehicle').map(({ record }) => record);
+  if (vehicles.length === 0) return;
+  for (const { vehicleId, type } of await findSamplesOf(tx, userId)) {
+    const vehicle = vehicles.findLast(({ id }) => id === vehicleId);
+    if (vehicle && (vehicle.deletedAt || vehicle.type !== type))
+      await dropSamplesOf(tx, userId, vehicleId);
+  }
 }

@@ -112,7 +112,7 @@ test('a model’s name is checked, and a vehicle stands under one name at a time
   for (const model of ['Corolla Altis 1.6V', 'mu-X', 'Rio 2015', 'L300', 'cr-v'])
     assert.equal((await driver.publish(model, { make: 'Honda' })).status, 200, model);
   assert.deepEqual((await driver.get('/account/samples')).body.samples, [
-    { vehicleId: 'car', makeModel: 'Honda CR-V', kmPerL: 12.5 },
+    { vehicleId: 'car', makeModel: 'Honda CR-V', type: 'petrol', kmPerL: 12.5 },
   ]);
   assert.equal((await search('honda crv')).length, 1);
 });
@@ -139,6 +139,18 @@ for (const [model, how, withdraw] of [
     'Camry',
     'with its vehicle',
     (driver) => driver.push('vehicle', { id: 'car', deletedAt: later(), updatedAt: later() }),
+  ],
+  [
+    'Prius',
+    'when its vehicle turns out to be a plug-in hybrid',
+    (driver) =>
+      driver.push('vehicle', {
+        id: 'car',
+        name: 'Prius',
+        type: 'phev',
+        evShare: 0.5,
+        updatedAt: later(),
+      }),
   ],
   ['Yaris', 'with the account', (driver) => driver.delete('/account')],
 ]) {

@@ -34,6 +34,8 @@ const mended = (text) =>
 
 const tidy = (cell = '') => cell.trim().slice(0, LONGEST_CELL).normalize('NFKC');
 
+const hasText = (cell) => cell.trim() !== '';
+
 const lacking = (columns) =>
   [
     !('date' in columns) && 'Date',
@@ -97,7 +99,7 @@ export function findTable(text) {
     if (misquoted.has(index))
       return 'A quotation mark is out of place, and may hide the rows after this one.';
     // Drivvo writes more cells than headings.
-    const overflows = app !== 'Drivvo' && cells.slice(headings.length).some(tidy);
+    const overflows = app !== 'Drivvo' && cells.slice(headings.length).some(hasText);
     return (
       overflows && `It has more cells than there are headings. Is there a stray “${delimiter}”?`
     );
@@ -106,9 +108,9 @@ export function findTable(text) {
   const rows = [];
   for (let index = at + 1; index < data.length; index += 1) {
     const cells = data[index];
-    const startsSection = SECTION.test(cells[0]) && !cells.slice(1).some(tidy);
+    const startsSection = SECTION.test(cells[0]) && !cells.slice(1).some(hasText);
     if (startsSection && (app === 'Fuelio' || app === 'Drivvo')) break;
-    if (cells.some(tidy))
+    if (cells.some(hasText))
       rows.push({ row: index + 1, fault: faultOf(cells, index), ...named(cells) });
   }
   const statedOrder = { dd: 'dayFirst', MM: 'monthFirst' }[FUELIO_DATE_FORMAT.exec(head)?.[1]];

@@ -54,7 +54,7 @@ function wordsFor(kind, { title, fill, tank, amount, unitName, full, topUp, emoj
     full: { label: full, detail: topUp },
     missed: {
       label: `I missed a ${fill} before this`,
-      detail: `One went unlogged, so this ${tank} is not measured.`,
+      detail: `Leaves this ${tank} out of the figures.`,
     },
     gist: ({ ordered, recent }) =>
       recent
@@ -131,7 +131,7 @@ export default {
     doubt: { title: 'Check', tone: 'caution' },
     start: { title: 'Start' },
     partial: { title: 'Partial' },
-    gap: { title: 'Not measured' },
+    gap: { title: 'One missed before' },
     clash: { title: 'Clash', tone: 'error' },
     repeat: { title: 'Duplicate', tone: 'caution' },
   },
@@ -204,7 +204,7 @@ export default {
     },
     keepPrices: {
       label: 'Prices are in pesos',
-      detail: 'Other prices are left out, so that no trip is costed by them.',
+      detail: 'Turned off, the entries come without prices.',
     },
     skipped: (amount) => `${count(amount, 'row')} skipped`,
     row: (row) => `Row ${number(row)}`,

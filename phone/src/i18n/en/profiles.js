@@ -16,7 +16,7 @@ export default {
   adopted: (profile) => `${profile.makeModel} · ${basis(profile)}`,
   search: {
     label: 'Make and model',
-    placeholder: 'Toyota Vios',
+    placeholder: 'e.g. Toyota Vios',
     hint: 'Anyone can adopt a profile. You need not share yours.',
   },
   none: (type) => ({
@@ -42,7 +42,7 @@ export default {
     about: 'Help other drivers of your model, anonymously',
     published: (sample) => `Published: ${sample.makeModel}, ${figure(sample)}`,
     make: 'Make',
-    model: { label: 'Model', placeholder: 'Vios 1.3' },
+    model: { label: 'Model', placeholder: 'e.g. Vios 1.3' },
     sent: 'All that is published',
     makeModel: 'Make and model',
     notNamed: '…',

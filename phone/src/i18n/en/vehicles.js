@@ -35,7 +35,7 @@ export default {
     [types[type].title, grade !== 'Diesel' && grade].filter(Boolean).join(' · '),
   isDefault: 'Default',
   makeDefault: { label: 'Make this my default', detail: 'New plans and drives start with it.' },
-  name: { label: 'Name', placeholder: 'Family Vios' },
+  name: { label: 'Name', placeholder: 'e.g. Family Vios' },
   type: 'Type',
   grade: 'Fuel grade',
   evPercent: {

@@ -18,7 +18,7 @@ export default function SourceTile({ source, figures, per100Km, needs, style, ..
       {...tile}
     >
       {figures.map(({ kind, kmPerUnit }) => (
-        <Row key={kind} wrap gap="none" style={styles.figure}>
+        <Row key={kind} wrap gap="xs" style={styles.figure}>
           <Words kind="title" plain>
             {number(kmPerUnit, 1)}
           </Words>
@@ -41,6 +41,6 @@ export default function SourceTile({ source, figures, per100Km, needs, style, ..
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: 10 },
-  figure: { alignItems: 'baseline', columnGap: 3 },
+  figure: { alignItems: 'baseline' },
   cost: { marginTop: 'auto' },
 });

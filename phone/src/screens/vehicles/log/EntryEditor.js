@@ -12,6 +12,7 @@ import { saveEntries } from '../../../stores/logs';
 import { ask } from '../../../stores/questions';
 import { deleteRecord } from '../../../stores/records';
 import EntryFields from './EntryFields';
+import WhichVehicle from './WhichVehicle';
 
 export default function EntryEditor({ vehicle, kind, entry }) {
   const words = text.logs[kind];
@@ -48,7 +49,8 @@ export default function EntryEditor({ vehicle, kind, entry }) {
       }
       footer={<Button kind="main" title={text.common.save} onPress={form.handleSubmit(save)} />}
     >
-      <EntryFields name={vehicle.name} editing={editing} others={others} isNew={!entry} />
+      <WhichVehicle vehicle={vehicle} fixed={Boolean(entry)} />
+      <EntryFields editing={editing} others={others} isNew={!entry} />
     </Page>
   );
 }

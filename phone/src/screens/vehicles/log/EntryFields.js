@@ -3,12 +3,11 @@ import DayField from '../../../components/form/DayField';
 import ListCard from '../../../components/ListCard';
 import Row from '../../../components/Row';
 import ToggleRow from '../../../components/ToggleRow';
-import Words from '../../../components/Words';
 import useToday from '../../../hooks/useToday';
 import text from '../../../i18n';
 import EntryPreview from './EntryPreview';
 
-export default function EntryFields({ name, editing, others, isNew }) {
+export default function EntryFields({ editing, others, isNew }) {
   const { form, preview, workedOut, typeFigure } = editing;
   const words = { ...text.logs.form, ...text.logs[others.kind] };
   const latest = isNew && others.sound.at(-1);
@@ -27,7 +26,6 @@ export default function EntryFields({ name, editing, others, isNew }) {
 
   return (
     <>
-      <Words kind="heading">{name}</Words>
       <Bound
         form={form}
         name="odometerKm"
