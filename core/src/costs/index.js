@@ -1,2 +1,3 @@
 export * from './rates.js';
+export * from './shares.js';
 export * from './trip.js';

@@ -3,8 +3,6 @@ import { efficiencyInUse } from '../efficiency/inUse.js';
 import { electricityPriceFor, fuelPriceFor } from '../prices/unitPrice.js';
 import { energyShares } from './shares.js';
 
-export { energyShares };
-
 /**
  * What a vehicle costs to run: `{ kind, share, kmPerUnit, effSource, unitPrice, priceBasis,
  * priceDate }` for each kind of energy it uses, with null for a figure that isn't known.

@@ -15,7 +15,7 @@ const LIKELY = { fuel: [4, 35], charge: [2.5, 12] };
 export const isUnlikely = ({ kmPerUnit, kind }) =>
   kmPerUnit < LIKELY[kind][0] || kmPerUnit > LIKELY[kind][1];
 
-export const kindOfEntry = (entry) => entry.kind ?? 'fuel';
+const kindOfEntry = (entry) => entry.kind ?? 'fuel';
 
 const isWhole = ({ date, odometerKm, amount }) =>
   typeof date === 'string' && Number.isFinite(odometerKm) && Number.isFinite(amount) && amount > 0;

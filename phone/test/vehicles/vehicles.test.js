@@ -132,7 +132,9 @@ test('a newer shared figure is offered, and not taken until it is asked for', as
   await openApp('Vehicles');
   await see('Toyota Vios is now 11.0 km/L');
   expect(getRecord('vehicle', 'car').sharedProfile.kmPerL).toBe(10);
+  await press('Edit Vios');
   await press('Update the shared figure');
+  await press('Save');
   await see('11.0 km/L');
   expect(server.calls.find(({ name }) => name.includes('/profiles')).authorization).toBeUndefined();
 });

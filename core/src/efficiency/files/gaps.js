@@ -4,7 +4,7 @@ import { firstWhere } from '../sequence.js';
 const reading = ({ odometerKm, date }) => `${formatNumber(odometerKm)} km on ${date.slice(0, 10)}`;
 
 export const clashMessage = (entry, other) =>
-  `The odometer would go backwards between this ${reading(entry)} and ${reading(other)}.`;
+  `Its ${reading(entry)} clashes with ${reading(other)}: an odometer can’t go backwards.`;
 
 /**
  * The `sound` entries, with the one after each `lost` fill marked `missedBefore`: without the lost
