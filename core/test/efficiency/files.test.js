@@ -180,7 +180,7 @@ test('an import skips what clashes with the log, lies ahead, or is of the other 
       .join();
   assert.match(
     reasons(logOf('F 10200/30'), SAME_LOG.Fuelly),
-    /10,000 km on 2025-01-03 and 10,200 km on 2025-01-01/,
+    /10,000 km on 2025-01-03 clashes with 10,200 km on 2025-01-01/,
   );
   assert.match(reasons([], SAME_LOG.Fuelly, { today: '2025-01-10' }), /not come yet/);
   assert.match(reasons([], 'Date,Odometer,kWh\n2025-01-01,100,30'), /charge log/);
