@@ -33,7 +33,7 @@ const SAME_LOG = {
   'pesos and a price, with no litres':
     'Date,Mileage,Amount,Price per liter,Fill type\n45660,10000,2407.5,60,Full\n45671,10500,1250,62.5,Partial',
   'a price that is the total':
-    'Date, Km, L, Price, Notes, Full\n2025/1/3, 10000, 40.125, 2407.5, "Shell, Ortigas", 1\n2025/1/14, 10500, 20, 1250, , 0',
+    'Date, Km, Fuel, Price, Notes, Full\n2025/1/3, 10000, 40.125, 2407.5, "Shell, Ortigas", 1\n2025/1/14, 10500, 20, 1250, , 0',
   Fuelio:
     '"## Vehicle"\n"Name"\n"Vios"\n"## Log"\n"Data","Odo (km)","Fuel (litres)","Full","Price (optional)","Missed","VolumePrice"\n"2025-01-14 08:30","10500","20","0","1250","0","0"\n"2025-01-03 17:00","10000","40,125","1","2407.5","0","60"\n"## Costs"\n"CostTitle","Date","Odo"\n"Tyres","2025-01-05","10100"',
   Drivvo:

@@ -8,6 +8,11 @@ import { dayIn, hasOpenOrder } from './dates.js';
 const LARGE_TANK = 150;
 const ROUGH_PRICE = { fuel: 65, charge: 20 };
 
+const PRICE_MEANS = { Fuelio: ['total'], Fuelly: ['unitPrice'] };
+
+/** A column headed Fuel holds litres, unless it holds words or octane numbers. */
+const isLitres = (cell) => /^\d/.test(cell) && !/^(9[1-8]|100)\b(?![.,])/.test(cell);
+
 export const vehicleKey = (name = '') => name.toLowerCase().replace(/\s/g, '');
 
 const usualIn = (rows, column) =>
@@ -18,8 +23,8 @@ const usualIn = (rows, column) =>
       .map(({ value, thousands }) => (thousands % 10 === 0 ? thousands : value)),
   );
 
-/** The order in which more of the dates exist and agree with the odometers. Null if there is a tie. */
-function likelierDateOrder(rows) {
+/** The order in which more of the dates exist and agree with the odometers. */
+function likelierDateOrder(rows, ifTied = null) {
   const [dayFirst, monthFirst] = ['dayFirst', 'monthFirst'].map((order) => {
     const readings = rows.flatMap(({ date, odometer, row }) => {
       const [day, number] = [dayIn(date, order), numberIn(odometer)];
@@ -29,18 +34,62 @@ function likelierDateOrder(rows) {
     });
     return sequenceLog(readings).sound.length;
   });
-  if (dayFirst === monthFirst) return null;
+  if (dayFirst === monthFirst) return ifTied;
   return dayFirst > monthFirst ? 'dayFirst' : 'monthFirst';
 }
 
 export const readsTwoWays = ({ date }) =>
   hasOpenOrder(date) && dayIn(date, 'dayFirst') !== dayIn(date, 'monthFirst');
 
+/** The key of the vehicle to read, where the file has more than one. */
+function chooseVehicle({ rows }, choose) {
+  const named = rows.filter(({ vehicle, date }) => vehicle && /\d/.test(date));
+  const groups = [...groupBy(named, ({ vehicle }) => vehicleKey(vehicle)).values()];
+  const names = groups.sort((a, b) => b.length - a.length).map(([row]) => row.vehicle);
+  return names.length > 1 ? vehicleKey(choose('vehicle', names)) : null;
+}
+
+/** A vague heading means whichever of its meanings the file has no other column for. */
+function choosePurchaseColumns({ app, headings, rows }, kind, choose) {
+  const columns = { amount: 'amount', unitPrice: 'unitPrice', total: 'total' };
+  function place(vague, meanings, likelier) {
+    const open = meanings.filter((name) => vague in headings && !(columns[name] in headings));
+    const meaning = open.length > 1 ? choose(vague, open, likelier()) : open[0];
+    if (meaning) columns[meaning] = vague;
+  }
+  const totalAbove = (vague, limit, otherwise) =>
+    usualIn(rows, vague) > limit ? 'total' : otherwise;
+  const betweenPriceAndTotal = () => ROUGH_PRICE[kind] * Math.sqrt(usualIn(rows, columns.amount));
+
+  place('fuel', rows.some(({ fuel }) => isLitres(fuel)) ? ['amount'] : []);
+  place('bought', ['amount', 'total'], () => totalAbove('bought', LARGE_TANK, 'amount'));
+  place('price', PRICE_MEANS[app] ?? ['unitPrice', 'total'], () =>
+    totalAbove('price', betweenPriceAndTotal(), 'unitPrice'),
+  );
+  return columns;
+}
+
+function chooseUnits({ headings, rows }, columns, kind, choose) {
+  const unitsRow = /\d/.test(rows[0].odometer) ? {} : rows[0];
+  const unitsOf = (...names) =>
+    [headings, unitsRow].flatMap((cells) =>
+      names.flatMap((name) => unitsNamedIn(cells[name] ?? '')),
+    );
+
+  let volume = unitsOf(columns.amount, columns.unitPrice).find((unit) => !KM_IN[unit]);
+  if (volume === 'gal') volume = choose('volume', ['usGal', 'ukGal']);
+  volume ??= kind === 'charge' ? 'kWh' : choose('volume', ['L', 'usGal', 'ukGal']);
+  const distance =
+    unitsOf('odometer', 'distance').find((unit) => KM_IN[unit]) ??
+    choose('distance', ['km', 'mi'], volume.endsWith('Gal') ? 'mi' : 'km');
+  return { volume, distance };
+}
+
 /**
  * How to read a table. What the file leaves unsaid is one of the `choices`, as
  * `{ name, options, value }`: the value `given` for it, or else the likelier one.
  */
-export function chooseReading({ app, headings, rows, statedOrder = null }, given) {
+export function chooseReading(table, given) {
   const choices = [];
   function choose(name, options, likelier = options[0]) {
     const value = options.includes(given[name]) ? given[name] : likelier;
@@ -48,57 +97,17 @@ export function chooseReading({ app, headings, rows, statedOrder = null }, given
     return value;
   }
 
-  const names = [
-    ...groupBy(
-      rows.filter((row) => row.vehicle && /\d/.test(row.date)),
-      (row) => vehicleKey(row.vehicle),
-    ).values(),
-  ]
-    .sort((a, b) => b.length - a.length)
-    .map(([row]) => row.vehicle);
-  const vehicle = names.length > 1 ? vehicleKey(choose('vehicle', names)) : null;
-  const own = vehicle ? rows.filter((row) => vehicleKey(row.vehicle) === vehicle) : rows;
-
-  const columns = { amount: 'amount', unitPrice: 'unitPrice', total: 'total' };
-  const has = (name) => columns[name] in headings;
-  /** A vague heading means whichever of two things the file has no other column for. */
-  function place(vague, meanings, likelier) {
-    const open = vague in headings ? meanings.filter((name) => !has(name)) : [];
-    if (open.length > 0)
-      columns[open.length > 1 ? choose(vague, open, likelier()) : open[0]] = vague;
-  }
-  place('bought', ['amount', 'total'], () =>
-    usualIn(own, 'bought') > LARGE_TANK ? 'total' : 'amount',
-  );
-  place(
-    'price',
-    { Fuelio: ['total'], Fuelly: ['unitPrice'] }[app] ?? ['unitPrice', 'total'],
-    () => {
-      const threshold = ROUGH_PRICE[given.kind] * Math.sqrt(usualIn(own, columns.amount));
-      return usualIn(own, 'price') > threshold ? 'total' : 'unitPrice';
-    },
-  );
-
-  const unitsRow = rows[0] && !/\d/.test(rows[0].odometer) ? rows[0] : {};
-  const unitsOf = (...wanted) =>
-    [headings, unitsRow].flatMap((cells) =>
-      wanted.flatMap((name) => unitsNamedIn(cells[name] ?? '')),
-    );
-
-  let volume = unitsOf(columns.amount, columns.unitPrice).find((unit) => !KM_IN[unit]);
-  if (volume === 'gal') volume = choose('volume', ['usGal', 'ukGal']);
-  volume ??= given.kind === 'charge' ? 'kWh' : choose('volume', ['L', 'usGal', 'ukGal']);
-  const distance =
-    unitsOf('odometer', 'distance').find((unit) => KM_IN[unit]) ??
-    choose('distance', ['km', 'mi'], volume.endsWith('Gal') ? 'mi' : 'km');
-
-  const dateOrder = own.some(readsTwoWays)
-    ? choose('dateOrder', ['monthFirst', 'dayFirst'], likelierDateOrder(own) ?? statedOrder)
+  const vehicle = chooseVehicle(table, choose);
+  const rows = table.rows.filter((row) => !vehicle || vehicleKey(row.vehicle) === vehicle);
+  const columns = choosePurchaseColumns({ ...table, rows }, given.kind, choose);
+  const units = chooseUnits(table, columns, given.kind, choose);
+  const dateOrder = rows.some(readsTwoWays)
+    ? choose('dateOrder', ['monthFirst', 'dayFirst'], likelierDateOrder(rows, table.statedOrder))
     : 'dayFirst';
-  const marksFills = 'partial' in headings || own.some(({ full }) => full);
+  const marksFills = 'partial' in table.headings || rows.some(({ full }) => full);
   const fills = marksFills ? null : choose('fills', ['full', 'partial']);
   // 804.672 is a decimal only in a column that also holds the like of 1609.344.
-  const fineOdometer = own.some(({ odometer }) => /\d{4}[.,]\d{3}/.test(odometer));
+  const fineOdometer = rows.some(({ odometer }) => /\d{4}[.,]\d{3}/.test(odometer));
 
-  return { choices, vehicle, columns, volume, distance, dateOrder, fills, fineOdometer };
+  return { choices, vehicle, columns, ...units, dateOrder, fills, fineOdometer };
 }

@@ -3,7 +3,7 @@ import { wordsOf } from './cells.js';
 const UNIT = '(l|lt|ltrs?|lit(re|er|ro)s?|(us|uk|imp|imperial)?gal(lon)?s?(us|uk)?|kwh)';
 const MONEY = '(in)?(php|pesos?|p|usd|eur|gbp)';
 
-/** Headings without their spaces, surest first. `price` and `bought` could be either of two things. */
+/** Headings without their spaces, surest first. `price`, `bought` and `fuel` are vague. */
 const HEADINGS = [
   ['date', '^(dat[ae]|petsa|(fuelup|fillup|fill|refuel|purchase)date)$'],
   ['date', '^date|date$|^(day|timestamp)$'],
@@ -22,6 +22,7 @@ const HEADINGS = [
   ['total', `^(amount)?${MONEY}$`],
   ['price', `^(fuel|gas)?price(optional|${MONEY})?$`],
   ['bought', '^(fuel)?amount$'],
+  ['fuel', '^fuel$'],
   ['kind', '^(kind|unit|fueltype)$'],
   ['tank', '^tanknumber$'],
   ['vehicle', '^(car|vehicle)(name)?$'],

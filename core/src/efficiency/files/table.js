@@ -40,7 +40,7 @@ const lacking = (columns) =>
   [
     !('date' in columns) && 'Date',
     !('odometer' in columns) && 'Odometer',
-    !('amount' in columns || 'bought' in columns || 'total' in columns) && 'Litres',
+    !['amount', 'bought', 'fuel', 'total'].some((name) => name in columns) && 'Litres',
   ].filter(Boolean);
 
 function layoutOf(cells, section) {
