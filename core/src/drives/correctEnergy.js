@@ -15,7 +15,11 @@ export const priceOf = ({ unitPrice, priceBasis, priceDate }) => ({
   priceDate,
 });
 
-export const costed = (line) => ({ ...line, cost: costOfUnits(line.units, line.unitPrice) });
+/** A line that came with a cost and nothing else keeps it until both figures are known. */
+export const costed = (line) => ({
+  ...line,
+  cost: costOfUnits(line.units, line.unitPrice) ?? line.cost,
+});
 
 /** The rate among `rates` that has a price for this line. */
 export const rateFor = (line, rates) =>

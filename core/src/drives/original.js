@@ -3,7 +3,7 @@ import { costOfUnits } from '../costs/trip.js';
 const lineAsFirstPriced = ({ original, ...line }) =>
   original ? { ...line, ...original, cost: costOfUnits(line.units, original.unitPrice) } : line;
 
-const crossingAsFirstPriced = ({ original, ...crossing }) => ({ ...crossing, ...original });
+export const crossingAsFirstPriced = ({ original, ...crossing }) => ({ ...crossing, ...original });
 
 /**
  * The lines and crossings at the prices they had before any reprice. Each holds its own `original`,

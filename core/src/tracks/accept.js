@@ -12,7 +12,7 @@ const resuming = (fix) => ({ ...pointOf(fix), resumed: true });
 const spansBreak = (breaks, from, to) => breaks.some((t) => from.t < t && t <= to.t);
 
 /** How many points come no later than `t`. */
-function countUpTo(points, t) {
+export function countUpTo(points, t) {
   let low = 0;
   let high = points.length;
   if (high === 0 || points[high - 1].t <= t) return high;

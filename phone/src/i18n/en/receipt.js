@@ -1,12 +1,11 @@
-import { count, day, pesos, time, weekday } from '../format';
+import { count, day, dayAndTime, pesos, time } from '../format';
 import costs from './costs';
 
 const unitNames = { fuel: 'Litres', charge: 'kWh' };
 
 export default {
   title: 'Receipt',
-  when: ({ startAt, endAt }) =>
-    `${weekday(startAt)}, ${time(startAt)}${endAt ? ` – ${time(endAt)}` : ''}`,
+  when: ({ startAt, endAt }) => `${dayAndTime(startAt)}${endAt ? ` – ${time(endAt)}` : ''}`,
   atLeast: (total) => (total > 0 ? `At least ${pesos(total)}` : 'Not priced yet'),
   confirm: 'Confirm',
   badges: {
@@ -85,7 +84,6 @@ export default {
     showMap: { label: 'Show the map', detail: 'It reveals where the drive began and ended.' },
     share: 'Share image',
     estimate: 'An estimate by Fuel & Toll, not an official receipt.',
-    estimated: (name) => `${name} (estimated)`,
   },
   gpx: 'Export GPX',
   reprice: {
