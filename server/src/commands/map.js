@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 import { Refusal } from '#core';
 import { readConfig } from '../config.js';
 import { installMap, mapsDirOf } from '../services/maps/install.js';
@@ -11,6 +12,19 @@ function progressPrinter() {
     const line = `${step} the road map: ${10 * Math.floor(10 * share)}%`;
     if (line !== last) console.log((last = line));
   };
+}
+
+/** A server's own build gives way to another install. The operator's waits its turn, and so wins. */
+async function installInTurn(install, signal) {
+  for (let tries = 0; ; tries += 1) {
+    try {
+      return await install();
+    } catch (error) {
+      if (error.code !== 'folder_in_use' || process.channel) throw error;
+      if (tries === 0) console.log(`${error.message} Waiting for it.`);
+      await pause(1000, null, { signal });
+    }
+  }
 }
 
 await runCommand(async (files) => {
@@ -26,7 +40,8 @@ await runCommand(async (files) => {
   process.channel?.unref();
 
   const watch = { signal: stop.signal, onProgress: progressPrinter() };
-  await installMap(mapsDirOf(config), { file, url: config.roadMapUrl }, watch).catch((error) => {
+  const install = () => installMap(mapsDirOf(config), { file, url: config.roadMapUrl }, watch);
+  await installInTurn(install, stop.signal).catch((error) => {
     throw stop.signal.aborted ? new Refusal('stopped', 'Stopped. The map is as it was.') : error;
   });
   console.log('The road map is installed. A running server takes it up by itself.');

@@ -36,7 +36,7 @@ const middleOf = (points) => ({
 });
 
 /** What the server needs of an extract beside the engine's tiles: places, road names, expressways. */
-export async function readExtract(file, { signal, onProgress }) {
+export async function readExtract(file, onProgress) {
   const [places, areas, roads, expressways] = [[], [], [], []];
   const areaOfWay = new Map();
   let hasRoads = false;
@@ -68,7 +68,6 @@ export async function readExtract(file, { signal, onProgress }) {
   };
 
   await readBackwards(file, (elements, shareDone) => {
-    signal?.throwIfAborted();
     for (const element of elements) readers[element.type](element);
     onProgress(shareDone);
   });

@@ -1,11 +1,10 @@
-import { spawn } from 'node:child_process';
 import { readdir, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { availableParallelism } from 'node:os';
 import { dirname, join, resolve } from 'node:path';
-import { createInterface } from 'node:readline';
 import { create as createTar } from 'tar';
 import { badExtract } from './pbfReader.js';
+import { runProgram } from './programs.js';
 import { readTable } from './tables.js';
 
 /** Each thread holds whole tiles in memory, and one core is left for the server. */
@@ -40,24 +39,15 @@ function speedsForEngine() {
   return [Object.fromEntries(tables)];
 }
 
-/** Resolves once the builder has gone: to nothing, or to its last words if it failed. */
 function runBuilder(args, { signal, onProgress }) {
   const engine = dirname(createRequire(import.meta.url).resolve('@valhallajs/valhallajs'));
   const program = join(engine, process.platform, process.arch, 'valhalla_build_tiles');
-  const builder = spawn(program, args, { signal, stdio: ['ignore', 'pipe', 'pipe'] });
-  let [stage, lastWords] = [0, ''];
-  for (const input of [builder.stdout, builder.stderr]) {
-    createInterface({ input }).on('line', (line) => {
-      lastWords = line.trim();
-      if (line.includes(STAGES[stage])) onProgress?.(stage++ / STAGES.length);
-    });
-  }
-  builder.on('error', (error) => (lastWords = error.message));
-  return new Promise((done) => {
-    builder.on('close', (code, killedBy) =>
-      done(code !== 0 && `${killedBy ?? code}: ${lastWords}`),
-    );
-  });
+  let stage = 0;
+  const onLine = (line) => {
+    if (stage < STAGES.length && line.includes(STAGES[stage]))
+      onProgress?.(stage++ / STAGES.length);
+  };
+  return runProgram(program, args, { signal, onLine });
 }
 
 /** One tar file, which the engine maps into memory instead of loading it. */

@@ -16,11 +16,15 @@ function pack(lists) {
   return { starts, items };
 }
 
-function runsOf({ foundAs, kind, setting, neighbours = '' }) {
-  const seen = new Set();
-  return [foundAs, `${KINDS[kind].words} ${setting}`, neighbours].map((text) =>
-    wordsOf(text).filter((word) => !seen.has(word) && seen.add(word)),
-  );
+function runsOf(rows) {
+  const read = new Map();
+  return rows.flatMap(({ foundAs, kind, setting, neighbours = '' }) => {
+    const seen = new Set();
+    return [foundAs, `${KINDS[kind].words} ${setting}`, neighbours].map((text) => {
+      if (!read.has(text)) read.set(text, wordsOf(text));
+      return read.get(text).filter((word) => !seen.has(word) && seen.add(word));
+    });
+  });
 }
 
 /** The distinct texts in order, and a function from each to its place among them. */
@@ -38,7 +42,7 @@ export function buildGazetteer(entries) {
   const rows = entries
     .flatMap((entry) => entry.names.map((foundAs) => ({ ...entry, foundAs })))
     .sort((a, b) => b.weight - a.weight);
-  const written = rows.flatMap(runsOf);
+  const written = runsOf(rows);
   const [words, idOfWord] = numberTexts(written.flat());
   const [details, idOfDetail] = numberTexts(rows.map(({ detail }) => detail));
   const runs = written.map((run) => run.map(idOfWord));

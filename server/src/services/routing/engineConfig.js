@@ -23,6 +23,8 @@ export const engineConfig = (tilesFile) => ({
   thor: {
     max_reserved_labels_count_astar: 100_000,
     max_reserved_labels_count_bidir_astar: 300_000,
+    // Side streets are searched to half the usual 5 km from each end, which halves a city search.
+    bidirectional_astar: { hierarchy_limits: { expand_within_distance: { 2: 2500 } } },
   },
   meili: { default: { breakage_distance: 2000 } },
   service_limits: {
@@ -32,7 +34,6 @@ export const engineConfig = (tilesFile) => ({
     max_exclude_polygons_length: 0,
     max_radius: 200,
     max_reachability: 5000,
-    hierarchy_limits: { allow_modification: true },
     auto: { max_distance: LONGEST_TRIP_M, max_locations: 5, ...NO_MATRIX },
     pedestrian: {
       max_distance: 0,

@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
-import { METRES_PER_DEGREE, metresBetween } from '#core';
+import { METRES_PER_DEGREE } from '#core';
+import { agreement, metresFrom, segmentsOf } from './lines.js';
 import { indexSegments, segmentFinder } from './segments.js';
 import { pointsOf, shapeOf } from './shape.js';
 
@@ -7,16 +8,14 @@ import { pointsOf, shapeOf } from './shape.js';
 const cellAt = (shape, point) => ((shape[2 * point] >> 13) << 16) ^ (shape[2 * point + 1] >> 13);
 
 const ON_THE_LINE_M = 0.5;
+const ON_THE_ROAD_M = 20;
 
-/** Whether the stretch from `a` to `b` lies on a segment of `way`, and runs the same way if it must. */
-function liesOn({ points, tags }, a, b) {
-  const fits = (from, to) =>
-    metresBetween(from, a) + metresBetween(a, b) + metresBetween(b, to) - metresBetween(from, to) <
-    ON_THE_LINE_M / 10;
-  return points
-    .slice(1)
-    .some((to, at) => fits(points[at], to) || (tags.oneway !== 'yes' && fits(to, points[at])));
-}
+const liesOn = (way, part) =>
+  segmentsOf(way).some(
+    (segment) =>
+      part.every((point) => metresFrom(point, segment) < ON_THE_LINE_M) &&
+      agreement(part, segment) > (way.tags.oneway === 'yes' ? 0 : -Infinity),
+  );
 
 function boxFinder(ways) {
   const boxes = new Flatbush(ways.length);
@@ -47,8 +46,8 @@ export function indexExpressways(ways) {
 
   /** A route's first and last segments are cut short, so they are found by where they lie. */
   function wayUnder(shape, segment) {
-    const [a, b] = pointsOf(shape.subarray(2 * segment, 2 * segment + 4));
-    return waysNear(a, ON_THE_LINE_M).find((way) => liesOn(way, a, b));
+    const part = pointsOf(shape.subarray(2 * segment, 2 * segment + 4));
+    return waysNear(part[0], ON_THE_LINE_M).find((way) => liesOn(way, part));
   }
 
   /** The parts of a shape on expressways, as `{ from, to, way }` with indexes of its points. */
@@ -66,5 +65,10 @@ export function indexExpressways(ways) {
     return stretches;
   }
 
-  return { stretchesOf, waysNear };
+  const isOnExpressway = (point) =>
+    waysNear(point, ON_THE_ROAD_M)
+      .flatMap(segmentsOf)
+      .some((segment) => metresFrom(point, segment) < ON_THE_ROAD_M);
+
+  return { stretchesOf, waysNear, isOnExpressway };
 }

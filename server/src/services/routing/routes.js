@@ -1,9 +1,11 @@
-import { groupBy, metresBetween, philippineDay, Refusal, roundTo, sumOf, sumPesos } from '#core';
-import { findLegs, isTollFree } from './legs.js';
+import { metresBetween, philippineDay, Refusal, roundTo, sumOf, sumPesos } from '#core';
+import { haveSameTolls, isTollFree } from './compare.js';
+import { findLegs } from './legs.js';
 import { mainRoadsOf } from './mainRoads.js';
 import { encodeShapes } from './shape.js';
 
 const MOST_ROUTES = 3;
+const LEAST_SHARE_CHANGED = 0.4;
 const SAME_PLACE_M = 20;
 /** A few seconds of work. Past it, a caller is better told at once than left to time out. */
 const MOST_LEGS_WAITING = 200;
@@ -25,17 +27,21 @@ function legsToDrive({ origin, stop, dest, roundTrip }) {
   return legs;
 }
 
+const kmOf = (legs) => sumOf(legs, ({ km }) => km);
+
+/** Another way for one short leg does not make a long trip a different one, unless the tolls change. */
+const reallyDiffers = (trip, fastest) =>
+  trip.some((leg, at) => !haveSameTolls(leg, fastest[at])) ||
+  kmOf(trip.filter((leg) => !fastest.includes(leg))) >= LEAST_SHARE_CHANGED * kmOf(trip);
+
 /** Whole trips from each leg's choices: all the fastest, all the toll-free, then all the next best. */
 function combine(choices) {
+  const fastest = choices.map(([leg]) => leg);
   const tollFree = choices.map((legs) => legs.find(isTollFree) ?? legs[0]);
   const others = choices.map((legs, at) => legs.slice(1).filter((leg) => leg !== tollFree[at]));
-  const trips = [
-    choices.map(([fastest]) => fastest),
-    tollFree,
-    ...[0, 1].map((rank) => others.map((legs, at) => legs[rank] ?? choices[at][0])),
-  ];
-  const keyOf = (legs) => legs.map((leg, at) => choices[at].indexOf(leg)).join();
-  return [...groupBy(trips, keyOf).values()].map(([trip]) => trip).slice(0, MOST_ROUTES);
+  const nextBest = [0, 1].map((rank) => others.map((legs, at) => legs[rank] ?? fastest[at]));
+  const different = [tollFree, ...nextBest].filter((trip) => reallyDiffers(trip, fastest));
+  return [fastest, ...different].slice(0, MOST_ROUTES);
 }
 
 function describeRoute(driven, plan) {

@@ -1,4 +1,5 @@
-import { METRES_PER_DEGREE, metresBetween, sumOf } from '#core';
+import { metresBetween, sumOf } from '#core';
+import { agreement, metresFrom, middleOf, segmentsOf, shareAlong } from './lines.js';
 
 // The Skyway and the road beneath it cost different fares, but the engine seldom offers both: they
 // share the rest of the trip. So the other one is asked for, through a point on it.
@@ -9,22 +10,13 @@ const SHORTEST_STACK_M = 3000;
 const LEAST_SHARE_OF_LEG = 1 / 40;
 
 const isCarriageway = ({ tags }) => tags.highway === 'motorway';
-const segmentsOf = ({ points }) => points.slice(1).map((to, at) => [points[at], to]);
-const middleOf = ([a, b]) => ({ lat: (a.lat + b.lat) / 2, lng: (a.lng + b.lng) / 2 });
-const step = (a, b) => [b.lat - a.lat, b.lng - a.lng];
-const dot = (u, v) => u[0] * v[0] + u[1] * v[1];
 
 /** Whether `other` passes the middle of `segment`, close by and in the same direction. */
 function runsBeside(segment, other) {
-  const [own, along] = [step(...segment), step(...other)];
-  const toMiddle = step(other[0], middleOf(segment));
-  const share = dot(toMiddle, along) / dot(along, along);
-  const apart = Math.hypot(toMiddle[0] - share * along[0], toMiddle[1] - share * along[1]);
+  const middle = middleOf(segment);
+  const isAbreast = Math.abs(shareAlong(middle, other) - 0.5) <= 0.5;
   return (
-    share >= 0 &&
-    share <= 1 &&
-    apart * METRES_PER_DEGREE < SIDE_BY_SIDE_M &&
-    dot(own, along) > 0.95 * Math.hypot(...own) * Math.hypot(...along)
+    isAbreast && metresFrom(middle, other) < SIDE_BY_SIDE_M && agreement(segment, other) > 0.95
   );
 }
 
