@@ -35,9 +35,9 @@ const middleOf = (points) => ({
   lng: roundTo(sumOf(points, ({ lng }) => lng) / points.length, 6),
 });
 
-/** What the server needs of an extract beside the engine's tiles: places, road names, expressways. */
+/** What the server needs of an extract beside the engine's tiles. */
 export async function readExtract(file, onProgress) {
-  const [places, areas, roads, expressways] = [[], [], [], []];
+  const [places, areas, roads, expressways, ferries] = [[], [], [], [], []];
   const areaOfWay = new Map();
   let hasRoads = false;
   let positions;
@@ -58,9 +58,12 @@ export async function readExtract(file, onProgress) {
       if (tags.highway) hasRoads = true;
       if (tags.name && MAIN_ROAD.test(tags.highway)) roads.push({ name: tags.name, refs });
       if (isExpresswayWay(tags)) expressways.push({ id, tags, refs });
+      if (tags.route === 'ferry') ferries.push({ tags, refs });
     },
     node(node) {
-      positions ??= positionStore([...areas, ...roads, ...expressways].flatMap(({ refs }) => refs));
+      positions ??= positionStore(
+        [areas, roads, expressways, ferries].flat().flatMap(({ refs }) => refs),
+      );
       positions.offer(node);
       const place = node.tags && placeOf(node.tags);
       if (place) places.push({ ...place, ...middleOf([{ lat: node.lat, lng: node.lon }]) });
@@ -81,5 +84,10 @@ export async function readExtract(file, onProgress) {
     ways
       .map(({ refs, ...way }) => ({ ...way, ...positions.locate(refs) }))
       .filter(({ points }) => points.length > 1);
-  return { places, roads: located(roads), expressways: located(expressways) };
+  return {
+    places,
+    roads: located(roads),
+    expressways: located(expressways),
+    ferries: located(ferries),
+  };
 }

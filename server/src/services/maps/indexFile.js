@@ -10,10 +10,10 @@ export const MAP_FORMAT = 1;
 
 const indexIn = (folder) => join(folder, 'index.bin');
 
-export async function writeIndex(folder, id, { places, roads, expressways }) {
+export async function writeIndex(folder, id, { places, roads, ...ways }) {
   const index = {
     id,
-    expressways,
+    ...ways,
     roads: indexRoadNames(roads),
     places: buildGazetteer(mapEntries(places)),
   };

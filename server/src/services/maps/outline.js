@@ -46,6 +46,7 @@ export function loadOutlineMap(mapsDir) {
     id,
     folder,
     expressways: named.filter(({ tags }) => tags.toll),
+    ferries: [],
     roads: indexRoadNames(named.map(({ tags, points }) => ({ name: tags.name, points }))),
     engine: () => (opening ??= start().catch(forget)),
   });

@@ -4,8 +4,8 @@ import { access, open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Refusal } from '#core';
 import { openEngine } from '../routing/engine.js';
-import { indexExpressways } from '../routing/expressways.js';
 import { segmentFinder } from '../routing/segments.js';
+import { indexWays } from '../routing/ways.js';
 import { MAP_FORMAT, readIndex } from './indexFile.js';
 import { runProgram } from './programs.js';
 import { readTable } from './tables.js';
@@ -46,9 +46,10 @@ export async function buildRoadMap({ file, id, folder }, { signal, onProgress })
 }
 
 /** A map as the rest of the server sees it. */
-export const describeMap = ({ expressways, roads, ...facts }) => ({
+export const describeMap = ({ expressways, ferries, roads, ...facts }) => ({
   ...facts,
-  ...indexExpressways(expressways),
+  expressways: indexWays(expressways),
+  ferries: indexWays(ferries),
   expresswayWays: () => expressways,
   roadNameOf: segmentFinder(roads.segments, roads.names),
 });

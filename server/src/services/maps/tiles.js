@@ -1,4 +1,4 @@
-import { readdir, rm, writeFile } from 'node:fs/promises';
+import { readdir, rm, symlink, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { availableParallelism } from 'node:os';
 import { dirname, join, resolve } from 'node:path';
@@ -54,7 +54,11 @@ function runBuilder(args, { signal, onProgress }) {
 export const tilesIn = (folder) => join(folder, 'tiles.tar');
 
 export async function buildTiles(file, folder, { signal, onProgress } = {}) {
-  const [tiles, speeds] = [join(folder, 'tiles'), join(folder, 'speeds.json')];
+  const [tiles, speeds, input] = ['tiles', 'speeds.json', 'input.osm.pbf'].map((name) =>
+    join(folder, name),
+  );
+  // The builder tells a file's format by its name alone.
+  await symlink(resolve(file), input);
   await writeFile(speeds, JSON.stringify(speedsForEngine()));
   const config = {
     logging: { type: 'std_out', color: false },
@@ -66,10 +70,10 @@ export async function buildTiles(file, folder, { signal, onProgress } = {}) {
       data_processing: { use_admin_db: false },
     },
   };
-  const args = ['--inline-config', JSON.stringify(config), resolve(file)];
+  const args = ['--inline-config', JSON.stringify(config), input];
   const failure = await runBuilder(args, { signal, onProgress });
   if (failure) throw badExtract(file, `the tile builder stopped (${failure})`);
   await createTar({ file: tilesIn(folder), cwd: tiles, portable: true }, await readdir(tiles));
-  await Promise.all([rm(tiles, { recursive: true }), rm(speeds)]);
+  await Promise.all([tiles, speeds, input].map((path) => rm(path, { recursive: true })));
   onProgress?.(1);
 }

@@ -14,7 +14,7 @@ const crossingsOf = ({ shape, stretches }, map, day) =>
 
 function mayPassTolls(map, [from, to]) {
   const middle = { lat: (from.lat + to.lat) / 2, lng: (from.lng + to.lng) / 2 };
-  return map.waysNear(middle, metresBetween(from, to) / 2 + TOLLS_WITHIN_M).length > 0;
+  return map.expressways.near(middle, metresBetween(from, to) / 2 + TOLLS_WITHIN_M).length > 0;
 }
 
 /** Puts an end on the nearest ordinary road, although an expressway may pass nearer. */
@@ -72,7 +72,7 @@ async function searchChoices(map, ends, day) {
  * fastest, the toll-free one, the other level of a stacked expressway, then other roads.
  */
 export async function findLegs(map, points, day) {
-  const ends = points.map((end) => (map.isOnExpressway(end) ? end : offExpressway(end)));
+  const ends = points.map((end) => (map.expressways.passThrough(end) ? end : offExpressway(end)));
   const legs = await searchChoices(map, ends, day);
   if (legs.length > 0) return legs;
   const joined = [await onJoinedRoad(map, ends[0]), await onJoinedRoad(map, ends[1])];

@@ -66,6 +66,10 @@ function describeRoute(driven, plan) {
     crossings,
     mainRoads: mainRoadsOf(driven),
     hasFerry: driven.some(({ hasFerry }) => hasFerry),
+    ferryKm: roundTo(
+      sumOf(driven, ({ ferryKm }) => ferryKm),
+      2,
+    ),
     incomplete: crossings.some(({ fare }) => fare === null),
     legs,
   };

@@ -1,4 +1,6 @@
-import { decodeShape, sampleSegments } from './shape.js';
+import { metresBetween, sumOf } from '#core';
+import { segmentsOf } from './lines.js';
+import { decodeShape, pointsOf, sampleSegments } from './shape.js';
 
 /** How far from a road a point may be. The outline's roads are few, and only roughly placed. */
 export const ROAD_WITHIN_M = { osm: 3000, outline: 6000 };
@@ -32,6 +34,15 @@ export const locationOf = (map, { lat, lng, search_filter, ...options }) => ({
   ...options,
 });
 
+function kmAfloat(map, shape) {
+  const segments = map.ferries
+    .stretchesOf(shape)
+    .flatMap(({ from, to }) =>
+      segmentsOf({ points: pointsOf(shape.subarray(2 * from, 2 * to + 2)) }),
+    );
+  return sumOf(segments, (segment) => metresBetween(...segment)) / 1000;
+}
+
 function readLeg(map, { summary, legs }) {
   const shape = decodeShape(legs[0].shape);
   const samples = sampleSegments(shape, SAMPLES_OF_A_LEG);
@@ -39,10 +50,11 @@ function readLeg(map, { summary, legs }) {
     km: summary.length,
     minutes: summary.time / 60,
     hasFerry: summary.has_ferry,
+    ferryKm: summary.has_ferry ? kmAfloat(map, shape) : 0,
     shape,
     samples,
     sampledRoads: samples.map((segment) => map.roadNameOf(shape, segment)),
-    stretches: map.stretchesOf(shape),
+    stretches: map.expressways.stretchesOf(shape),
   };
 }
 

@@ -23,8 +23,8 @@ function runsBeside(segment, other) {
 function findStack(way, map) {
   const segments = segmentsOf(way);
   const middle = segments[Math.floor(segments.length / 2)];
-  const beside = map
-    .waysNear(middleOf(middle), SIDE_BY_SIDE_M)
+  const beside = map.expressways
+    .near(middleOf(middle), SIDE_BY_SIDE_M)
     .filter((other) => other !== way && isCarriageway(other))
     .flatMap(segmentsOf)
     .find((other) => runsBeside(middle, other));

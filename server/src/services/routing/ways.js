@@ -4,7 +4,7 @@ import { agreement, metresFrom, segmentsOf } from './lines.js';
 import { indexSegments, segmentFinder } from './segments.js';
 import { pointsOf, shapeOf } from './shape.js';
 
-/** Cells of about 900 m. Most of a long route has no expressway in its cell, and is passed over. */
+/** Cells of about 900 m. Most of a long route has none of the ways in its cell, and is passed over. */
 const cellAt = (shape, point) => ((shape[2 * point] >> 13) << 16) ^ (shape[2 * point + 1] >> 13);
 
 const ON_THE_LINE_M = 0.5;
@@ -30,9 +30,9 @@ function boxFinder(ways) {
   };
 }
 
-/** Look-ups among a map's expressway ways. */
-export function indexExpressways(ways) {
-  const waysNear = ways.length > 0 ? boxFinder(ways) : () => [];
+/** Look-ups among a few thousand ways: a map's expressways, or its ferries. */
+export function indexWays(ways) {
+  const near = ways.length > 0 ? boxFinder(ways) : () => [];
   const wayOf = segmentFinder(
     indexSegments(ways, (_, index) => index),
     ways,
@@ -47,10 +47,10 @@ export function indexExpressways(ways) {
   /** A route's first and last segments are cut short, so they are found by where they lie. */
   function wayUnder(shape, segment) {
     const part = pointsOf(shape.subarray(2 * segment, 2 * segment + 4));
-    return waysNear(part[0], ON_THE_LINE_M).find((way) => liesOn(way, part));
+    return near(part[0], ON_THE_LINE_M).find((way) => liesOn(way, part));
   }
 
-  /** The parts of a shape on expressways, as `{ from, to, way }` with indexes of its points. */
+  /** The parts of a shape on these ways, as `{ from, to, way }` with indexes of its points. */
   function stretchesOf(shape) {
     const stretches = [];
     const last = shape.length / 2 - 2;
@@ -65,10 +65,10 @@ export function indexExpressways(ways) {
     return stretches;
   }
 
-  const isOnExpressway = (point) =>
-    waysNear(point, ON_THE_ROAD_M)
+  const passThrough = (point) =>
+    near(point, ON_THE_ROAD_M)
       .flatMap(segmentsOf)
       .some((segment) => metresFrom(point, segment) < ON_THE_ROAD_M);
 
-  return { stretchesOf, waysNear, isOnExpressway };
+  return { stretchesOf, near, passThrough };
 }
