@@ -51,7 +51,7 @@ export const describeMap = ({ expressways, ferries, roads, ...facts }) => ({
   expressways: indexWays(expressways),
   ferries: indexWays(ferries),
   expresswayWays: () => expressways,
-  roadNameOf: segmentFinder(roads.segments, roads.names),
+  roadNamesOf: segmentFinder(roads.segments, roads.names),
 });
 
 export async function loadRoadMap(folder) {

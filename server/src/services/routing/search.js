@@ -53,7 +53,7 @@ function readLeg(map, { summary, legs }) {
     ferryKm: summary.has_ferry ? kmAfloat(map, shape) : 0,
     shape,
     samples,
-    sampledRoads: samples.map((segment) => map.roadNameOf(shape, segment)),
+    sampledRoads: samples.map((segment) => map.roadNamesOf(shape, segment)[0]),
     stretches: map.expressways.stretchesOf(shape),
   };
 }

@@ -23,12 +23,12 @@ export function indexSegments(ways, numberOf) {
   return { tree: tree.finish().data, numbers };
 }
 
-/** Gives `find(shape, segment)`: the item whose number the index holds for it, if any. */
+/** Gives `find(shape, segment)`: the items whose numbers the index holds for it. */
 export function segmentFinder({ tree, numbers }, items) {
   const segments = KDBush.from(tree);
   return (shape, segment) => {
     const [lat, lng] = [sumAt(shape, segment, 0), sumAt(shape, segment, 1)];
     const found = segments.range(lat - SLACK, lng - SLACK, lat + SLACK, lng + SLACK);
-    return found.length > 0 ? items[numbers[found[0]]] : undefined;
+    return found.map((at) => items[numbers[at]]);
   };
 }

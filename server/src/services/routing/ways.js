@@ -17,6 +17,13 @@ const liesOn = (way, part) =>
       agreement(part, segment) > (way.tags.oneway === 'yes' ? 0 : -Infinity),
   );
 
+/** A deck and the road beneath can have a segment in the very same place. The route stays on one. */
+function nextAfter(last, ways) {
+  if (ways.length < 2 || !last) return ways[0];
+  const joins = ({ nodeIds }) => nodeIds.some((id) => last.nodeIds.includes(id));
+  return ways.includes(last) ? last : (ways.find(joins) ?? ways[0]);
+}
+
 function boxFinder(ways) {
   const boxes = new Flatbush(ways.length);
   for (const { points } of ways) {
@@ -33,7 +40,7 @@ function boxFinder(ways) {
 /** Look-ups among a few thousand ways: a map's expressways, or its ferries. */
 export function indexWays(ways) {
   const near = ways.length > 0 ? boxFinder(ways) : () => [];
-  const wayOf = segmentFinder(
+  const waysOf = segmentFinder(
     indexSegments(ways, (_, index) => index),
     ways,
   );
@@ -45,9 +52,9 @@ export function indexWays(ways) {
   );
 
   /** A route's first and last segments are cut short, so they are found by where they lie. */
-  function wayUnder(shape, segment) {
+  function waysUnder(shape, segment) {
     const part = pointsOf(shape.subarray(2 * segment, 2 * segment + 4));
-    return near(part[0], ON_THE_LINE_M).find((way) => liesOn(way, part));
+    return near(part[0], ON_THE_LINE_M).filter((way) => liesOn(way, part));
   }
 
   /** The parts of a shape on these ways, as `{ from, to, way }` with indexes of its points. */
@@ -57,8 +64,8 @@ export function indexWays(ways) {
     for (let segment = 0; segment <= last; segment += 1) {
       const isEnd = segment === 0 || segment === last;
       if (!isEnd && !cells.has(cellAt(shape, segment))) continue;
-      const way = isEnd ? wayUnder(shape, segment) : wayOf(shape, segment);
       const open = stretches.at(-1);
+      const way = nextAfter(open?.way, (isEnd ? waysUnder : waysOf)(shape, segment));
       if (way && open?.way === way && open.to === segment) open.to += 1;
       else if (way) stretches.push({ from: segment, to: segment + 1, way });
     }
