@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { foldText, REGIONS } from '#core';
+import { mapEntries } from '../../src/services/places/entries.js';
 import { searchPlaces } from '../../src/services/places/search.js';
 import { BEST_KNOWN, TOWNS } from '../../src/services/places/towns.js';
 import { startTestServer } from '../support/server.js';
@@ -77,6 +78,22 @@ test('any text is answered, and one search leaves nothing behind for the next', 
   assert.deepEqual(labelsFor('san j'), before);
   assert.match((await search('a'.repeat(301))).body.error.message, /300 characters/);
   assert.match((await server.get('/places')).body.error.message, /q is required/);
+});
+
+test('a boundary gives a place its own town, although another centre is nearer', () => {
+  const [a, b, c, d] = [
+    [14.61, 121.035],
+    [14.61, 121.08],
+    [14.7, 121.08],
+    [14.7, 121.035],
+  ].map(([lat, lng]) => ({ lat, lng }));
+  const aroundQuezonCity = [
+    [a, b, c],
+    [a, d, c],
+  ];
+  const places = [{ names: ['Corner Shop'], kind: 'spot', lat: 14.615, lng: 121.04 }];
+  assert.equal(mapEntries(places, [])[0].detail, 'near San Juan, Metro Manila');
+  assert.equal(mapEntries(places, [aroundQuezonCity])[0].detail, 'Quezon City, Metro Manila');
 });
 
 test('a position is named after the nearest place, if one is near', async () => {

@@ -10,12 +10,12 @@ export const MAP_FORMAT = 1;
 
 const indexIn = (folder) => join(folder, 'index.bin');
 
-export async function writeIndex(folder, id, { places, roads, ...ways }) {
+export async function writeIndex(folder, id, { places, boundaries, roads, ...ways }) {
   const index = {
     id,
     ...ways,
     roads: indexRoadNames(roads),
-    places: buildGazetteer(mapEntries(places)),
+    places: buildGazetteer(mapEntries(places, boundaries)),
   };
   await writeFile(indexIn(folder), serialize({ format: MAP_FORMAT, ...index }), { flush: true });
 }

@@ -1,6 +1,7 @@
 import { groupBy, metresBetween, sumOf } from '#core';
 import { readTable } from '../maps/tables.js';
 import { loadTollTables } from '../tolls/tables.js';
+import { townFinder } from './boundaries.js';
 import { KINDS } from './kinds.js';
 import { BEST_KNOWN, cityNamed, readPosition, TOWNS, townsNear } from './towns.js';
 import { wordsOf } from './words.js';
@@ -27,7 +28,10 @@ const labelOf = ({ name, province }) => `${name}, ${province}`;
 
 const fromTown = (town) => ({
   ...town,
-  names: [bareName(town), ...(otherTownNames[labelOf(town)] ?? [])],
+  names: [
+    ...new Set([bareName(town), wordsOf(bareName(town)).join('')]),
+    ...(otherTownNames[labelOf(town)] ?? []),
+  ],
   detail: town.province,
   setting: town.province,
   weight: KINDS[town.kind].weight + 10 * fameOf(town),
@@ -46,17 +50,20 @@ function fromLandmark({ names, city, kind, at }) {
   return { ...facts, names, setting: detail, weight: LANDMARK_WEIGHT };
 }
 
-/** Without boundaries, the town that a place lies in is not known: only the nearest is. */
-function besideTown(place) {
-  const [town, ...others] = townsNear(place, 1 + NEIGHBOURS);
+/** Where no boundary gives the town that a place lies `within`, only the nearest is known. */
+function besideTown({ names, kind, lat, lng }, within) {
+  const [town, ...others] = within ? [within] : townsNear({ lat, lng }, 1 + NEIGHBOURS);
   return {
-    ...place,
-    name: place.names[0],
+    name: names[0],
+    names,
+    kind,
+    lat,
+    lng,
     town,
-    detail: town ? `near ${labelOf(town)}` : '',
+    detail: town ? `${within ? '' : 'near '}${labelOf(town)}` : '',
     setting: town ? `${labelOf(town)} ${town.kind}` : '',
-    neighbours: others.map(({ name, kind }) => `${name} ${kind}`).join(' '),
-    weight: KINDS[place.kind].weight + 3 * fameOf(town),
+    neighbours: others.map((other) => `${other.name} ${other.kind}`).join(' '),
+    weight: KINDS[kind].weight + 3 * fameOf(town),
   };
 }
 
@@ -98,11 +105,12 @@ function tellApart(namesakes) {
 }
 
 /** A road map's places, without those that it holds twice or that the project's tables have. */
-export function mapEntries(places) {
+export function mapEntries(places, boundaries) {
+  const townOf = townFinder(boundaries);
   const keyOf = ({ name }) => wordsOf(name).join(' ');
   const own = groupBy(ownEntries(), keyOf);
   const entries = places
-    .map(besideTown)
+    .map((place) => besideTown(place, townOf(place)))
     .filter(({ kind, town }) => !town || (kind !== 'city' && kind !== 'town'))
     .sort((a, b) => b.weight - a.weight);
   return [...groupBy(entries, keyOf)].flatMap(([key, namesakes]) => {

@@ -12,6 +12,7 @@ const POINTS = {
   shareOfName: 10,
   sameStart: 4,
   wholeWords: 4,
+  outsideName: -4,
   neighbour: -8,
   slip: -45,
 };
@@ -41,7 +42,8 @@ export function scoreRow(gazetteer, row, all, telling) {
   const any = own | marksOfRun(runs, marks, row * RUNS + 2);
   const slipped = all & ~any;
   if (slipped & (slipped - 1) || slipped & ~(own >> SLIPS)) return null;
-  if (!(telling & (name | (slipped & (name >> SLIPS))))) return null;
+  const named = name | (slipped & (name >> SLIPS));
+  if (!(telling & named)) return null;
 
   const begun = all | (slipped << SLIPS);
   const whole = (all << EQUALS) | (slipped << SLIPS);
@@ -59,6 +61,7 @@ export function scoreRow(gazetteer, row, all, telling) {
     (isWhole ? POINTS.wholeName : 0) +
     (marks[runs.items[first]] & begun & (1 | (1 << SLIPS)) ? POINTS.sameStart : 0) +
     (all & ~(slipped | (any >> EQUALS)) ? 0 : POINTS.wholeWords) +
+    (telling & ~named ? POINTS.outsideName : 0) +
     (all & ~(slipped | own) ? POINTS.neighbour : 0) +
     (slipped ? POINTS.slip : 0);
   return { gazetteer, row, score, isWhole, hasSlip: slipped !== 0 };

@@ -34,7 +34,7 @@ function findMatches(gazetteers, typed) {
 
 /** Someone who typed Cubao in full did not mean Lubao. */
 const isBeyondDoubt = ({ gazetteer, row, isWhole, hasSlip }) =>
-  isWhole && !hasSlip && gazetteer.weights[row] >= KINDS.district.weight;
+  isWhole && !hasSlip && gazetteer.weights[row] >= KINDS.airport.weight;
 
 /** The places for what has been typed so far, best first. */
 export function searchPlaces(map, text) {

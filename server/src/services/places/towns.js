@@ -2,7 +2,7 @@ import Flatbush from 'flatbush';
 import { METRES_PER_DEGREE } from '#core';
 import { readTable } from '../maps/tables.js';
 
-const NEAR_A_TOWN_M = 50_000;
+const NEAR_A_TOWN_M = 150_000;
 
 export function readPosition(written) {
   const [lat, lng] = written.split(',').map(Number);

@@ -14,11 +14,14 @@ export const spellOut = (words) =>
 
 export const wordsOf = (text) => spellOut(splitWords(text));
 
-/** The words with one space more or one fewer. */
+/** The words with a space dropped, added, moved by a letter, or put back where a letter was hit. */
 export function respacingsOf(words) {
   const text = words.join(' ');
-  return Array.from({ length: text.length - 1 }, (_, index) => {
-    const [head, tail] = [text.slice(0, index + 1), text.slice(index + 1)];
-    return spellOut((tail[0] === ' ' ? head + tail.slice(1) : `${head} ${tail}`).split(/ +/));
-  });
+  const texts = [];
+  for (let at = 1; at < text.length; at += 1) {
+    const [head, letter, rest] = [text.slice(0, at), text[at], text.slice(at + 1)];
+    if (letter !== ' ') texts.push(`${head} ${letter}${rest}`, `${head} ${rest}`);
+    else texts.push(head + rest, head.replace(/.$/, ' $&') + rest, head + rest.replace(/./, '$& '));
+  }
+  return texts.map((respaced) => spellOut(respaced.trim().split(/ +/)));
 }
