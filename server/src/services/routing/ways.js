@@ -51,8 +51,10 @@ export function indexWays(ways) {
     }),
   );
 
-  /** A route's first and last segments are cut short, so they are found by where they lie. */
-  function waysUnder(shape, segment) {
+  /** The index knows no directions, and no route's first or last segment, which is cut short. */
+  function waysUnder(shape, segment, isEnd) {
+    const indexed = waysOf(shape, segment);
+    if (!isEnd && indexed.length < 2) return indexed;
     const part = pointsOf(shape.subarray(2 * segment, 2 * segment + 4));
     return near(part[0], ON_THE_LINE_M).filter((way) => liesOn(way, part));
   }
@@ -65,7 +67,7 @@ export function indexWays(ways) {
       const isEnd = segment === 0 || segment === last;
       if (!isEnd && !cells.has(cellAt(shape, segment))) continue;
       const open = stretches.at(-1);
-      const way = nextAfter(open?.way, (isEnd ? waysUnder : waysOf)(shape, segment));
+      const way = nextAfter(open?.way, waysUnder(shape, segment, isEnd));
       if (way && open?.way === way && open.to === segment) open.to += 1;
       else if (way) stretches.push({ from: segment, to: segment + 1, way });
     }
