@@ -2,8 +2,8 @@ import { subtractPesos } from '../basics/money.js';
 import { costTrip } from '../costs/trip.js';
 
 function costRoute(route, rates, passengers) {
-  const { distanceKm, crossings, hasFerry } = route;
-  const cost = costTrip({ distanceKm, crossings, rates, passengers });
+  const { distanceKm, ferryKm = 0, crossings, hasFerry } = route;
+  const cost = costTrip({ distanceKm: distanceKm - ferryKm, crossings, rates, passengers });
   return {
     ...cost,
     route,

@@ -22,6 +22,13 @@ test('routes come fastest first, each with its costs, badges and trade', () => {
   ]);
 });
 
+test('no fuel is burnt on a ferry', () => {
+  assert.equal(
+    compare([routeOf({ distanceKm: 500, hasFerry: true, ferryKm: 380 })])[0].fuelCost,
+    600,
+  );
+});
+
 test('a route alone is neither fastest nor cheapest', () => {
   assert.deepEqual(badgesOf([TOLL_FREE]), [['noTolls']]);
 });

@@ -12,5 +12,6 @@ export default function usePlaceSearch(typed) {
   const query = !point && words.length >= QUERY_LENGTH.least ? words : null;
   const { answer, previous, error } = useAnswer(searchPlaces, query, { waitMs: BETWEEN_KEYS_MS });
   // The last list stays while the next is on its way, so that it does not blink at each key.
-  return { point, query, error, places: answer ?? (previous?.length ? previous : null) };
+  const places = answer ?? (previous?.length ? previous : null);
+  return { point, query, error, places, best: answer?.[0] };
 }

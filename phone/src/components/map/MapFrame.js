@@ -26,7 +26,15 @@ export default function MapFrame({ label, height, onLayout, children }) {
 
 const useStyles = themedStyles((colors) => ({
   frame: { overflow: 'hidden', borderRadius: CORNER.tile, backgroundColor: colors.mapLand },
-  credit: { position: 'absolute', right: SPACE.sm, bottom: 2, fontSize: LABEL_SIZE },
+  credit: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SPACE.sm,
+    borderTopLeftRadius: SPACE.sm,
+    backgroundColor: colors.card,
+    fontSize: LABEL_SIZE,
+  },
   edge: {
     position: 'absolute',
     inset: 0,

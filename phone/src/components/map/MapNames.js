@@ -1,13 +1,12 @@
 import { Circle, G, Rect, Text } from 'react-native-svg';
 import { FACE, useColors } from '../../theme';
-import { LABEL_SIZE, placeLabels } from './drawing/labels';
+import { LABEL_SIZE, labelFont, placeLabels } from './drawing/labels';
 
-const centredIn = ({ x, y, width, height }, fontFamily) => ({
+const centredIn = ({ x, y, width, height }, face) => ({
   x: x + width / 2,
   y: y + height / 2 + LABEL_SIZE * 0.36,
   textAnchor: 'middle',
-  fontSize: LABEL_SIZE,
-  fontFamily,
+  ...labelFont(face),
 });
 
 export default function MapNames(scene) {

@@ -1,7 +1,7 @@
 import { G, Path, Text } from 'react-native-svg';
 import text from '../../i18n';
 import { FACE, useColors } from '../../theme';
-import { LABEL_SIZE } from './drawing/labels';
+import { labelFont } from './drawing/labels';
 
 const LONGEST_BAR = 48;
 const INSET = 10;
@@ -19,13 +19,7 @@ export default function ScaleBar({ viewport: { metresPerPixel, height } }) {
   return (
     <G>
       <Path d={`M${INSET} ${base - 5}v4h${length}v-4`} fill="none" stroke={quiet} />
-      <Text
-        x={INSET + length + 4}
-        y={base}
-        fontSize={LABEL_SIZE}
-        fontFamily={FACE.regular}
-        fill={quiet}
-      >
+      <Text x={INSET + length + 4} y={base} {...labelFont(FACE.regular)} fill={quiet}>
         {text.map.scale(metres)}
       </Text>
     </G>

@@ -126,6 +126,9 @@ export default {
       ]
         .filter(Boolean)
         .join(' and ')}.`,
+    extent: ({ distanceKm, durationMin }) =>
+      joined(km(distanceKm), `${duration(durationMin)}, no live traffic`),
+    typical: (type) => `For a typical ${type === 'ev' ? 'electric' : type} car`,
     startDrive: 'Start this drive',
   },
   map: (title, routes) => `Map of ${count(routes, 'route')} from ${title}`,
@@ -144,11 +147,14 @@ export default {
     tolls: (crossings) => joined(...crossings.map(briefToll)),
     energyName: (energy) =>
       energy.length > 1 ? 'Fuel and electricity' : costs.kinds[energy[0].kind],
-    noTraffic: 'Times are at usual road speeds, with no live traffic.',
     approximate: 'Distances are approximate: this server has only its outline map.',
   },
   breakdown: {
     title: 'What this route costs',
+    ferry: (ferryKm) => ({
+      name: `Ferry, ${km(ferryKm)}`,
+      detail: 'No fuel is counted for it. Ask the line for its fare, and whether it takes cars.',
+    }),
     legs: 'Leg by leg',
     leg: ({ direction, from, to }) =>
       `${direction === 'back' ? 'Back' : 'Out'}: ${placeNames(from).name} to ${placeNames(to).name}`,
@@ -216,7 +222,7 @@ export default {
   },
   share: {
     title: 'Share this plan',
-    reveals: 'Anyone with the link sees these exact places',
+    reveals: 'Anyone with the link will see',
     keeps: (plan) =>
       `${party(plan)}. Your account, vehicle, prices, route and the plan’s name stay out of the link.`,
     message: 'Message',
@@ -226,7 +232,9 @@ export default {
       if (!chosen?.total) return `${trip}. See what it costs:`;
       const figure = `${chosen.incomplete ? 'at least' : 'about'} ${shortPesos(chosen.perPassenger)}`;
       const each = passengers > 1 ? ` each for ${passengers}` : '';
-      return `${trip}: ${figure}${each} by my estimate. See today’s cost:`;
+      const { crossings, mainRoads } = chosen.route;
+      const way = crossings.length ? `taking ${mainRoads.join(', ')}` : 'with no tolls';
+      return `${trip}: ${figure}${each}, ${way}. Today’s cost:`;
     },
     send: 'Share…',
     copyAll: 'Copy message and link',
@@ -237,7 +245,7 @@ export default {
   shared: {
     pill: 'Shared plan',
     unreadable: 'This link can’t be opened',
-    leave: 'Plan a trip of your own',
+    leave: 'Go to the app',
     save: 'Save this plan',
     signIn: 'Sign in to save',
     signInToSave: (title) => `Sign in, and “${title}” will be saved to your plans.`,

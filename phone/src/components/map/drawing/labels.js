@@ -9,6 +9,9 @@ const TOWN = { height: 14, gap: 5, spacing: 12, area: 11_000 };
 const FOOT_HEIGHT = 22;
 const ROUTE_SAMPLES = 120;
 
+/** A map captured as a picture cannot reach the page's fonts, so it names one to fall back on. */
+export const labelFont = (face) => ({ fontSize: LABEL_SIZE, fontFamily: `${face}, sans-serif` });
+
 const overlap = (a, b, spacing = 0) =>
   a.x < b.x + b.width + spacing &&
   b.x < a.x + a.width + spacing &&

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    minHeight: 52,
-    paddingVertical: SPACE.xs,
+    minHeight: 55,
+    paddingVertical: 7,
   },
 });

@@ -16,7 +16,7 @@ export default function PlaceSheet({ title, onChoose, onClose }) {
   const [typed, setTyped] = useState('');
   const search = usePlaceSearch(typed);
   const recent = usePlanner((planner) => planner.recentPlaces);
-  const { point, query, error } = search;
+  const { point, query, error, best } = search;
 
   function choose(found) {
     const place = planPlace(found);
@@ -35,6 +35,7 @@ export default function PlaceSheet({ title, onChoose, onClose }) {
         placeholder={words.example}
         value={typed}
         onChange={setTyped}
+        onSubmitEditing={() => best && choose(best)}
       />
       {point && (
         <PointRow

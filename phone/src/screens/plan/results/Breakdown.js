@@ -8,6 +8,7 @@ const words = text.plan.breakdown;
 
 /** The chosen route line by line, with what each figure rests on. */
 export default function Breakdown({ plan, option }) {
+  const { hasFerry, ferryKm } = option.route;
   const legs = legsOf(option.route, plan);
   return (
     <>
@@ -25,6 +26,7 @@ export default function Breakdown({ plan, option }) {
       )}
       <Card title={words.title}>
         <EnergyLines energy={option.energy} />
+        {hasFerry && <FigureLine {...words.ferry(ferryKm)} figure={text.common.notPriced} />}
         <FigureLine
           strong
           name={text.common.total}

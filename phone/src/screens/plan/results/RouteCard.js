@@ -15,7 +15,7 @@ export default function RouteCard({ option, chosen, onChoose }) {
   const { route, badges, trade, energy, fuelCost, tollTotal } = option;
   return (
     <Tile chosen={chosen} onPress={onChoose} style={styles.card}>
-      <RouteFigures option={option} />
+      <RouteFigures option={option} chosen={chosen} />
       <Words kind="strong">{words.name(route.mainRoads)}</Words>
       {badges.length > 0 && (
         <Row wrap gap="xs">

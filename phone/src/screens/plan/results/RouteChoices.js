@@ -2,7 +2,6 @@ import { choiceOf } from '@fueltoll/core';
 import Notice from '../../../components/Notice';
 import RegionPrompt from '../../../components/prices/RegionPrompt';
 import Stack from '../../../components/Stack';
-import Words from '../../../components/Words';
 import text from '../../../i18n';
 import Breakdown from './Breakdown';
 import PlanMap from './PlanMap';
@@ -27,9 +26,6 @@ export default function RouteChoices({ editor: { plan, estimate, change } }) {
           />
         ))}
       </Stack>
-      <Words kind="small" tone="quiet">
-        {words.noTraffic}
-      </Words>
       <Breakdown plan={plan} option={chosen} />
       {priced && <RegionPrompt rates={rates} />}
     </>

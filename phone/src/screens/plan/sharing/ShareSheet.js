@@ -44,5 +44,5 @@ export default function ShareSheet({ plan, chosen, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  message: { minHeight: 92, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  message: { minHeight: 110, paddingVertical: SPACE.md, textAlignVertical: 'top' },
 });
