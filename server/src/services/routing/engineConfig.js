@@ -21,8 +21,9 @@ export const engineConfig = (tilesFile) => ({
     },
   },
   thor: {
-    max_reserved_labels_count_astar: 100_000,
-    max_reserved_labels_count_bidir_astar: 300_000,
+    // Every thread keeps its reserve for every map that it has ever searched.
+    max_reserved_labels_count_astar: 10_000,
+    max_reserved_labels_count_bidir_astar: 50_000,
     // Side streets are searched to half the usual 5 km from each end, which halves a city search.
     bidirectional_astar: { hierarchy_limits: { expand_within_distance: { 2: 2500 } } },
   },
