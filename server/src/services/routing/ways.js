@@ -63,9 +63,11 @@ export function indexWays(ways) {
   function stretchesOf(shape) {
     const stretches = [];
     const last = shape.length / 2 - 2;
-    for (let segment = 0; segment <= last; segment += 1) {
+    for (let segment = 0, emptyCell; segment <= last; segment += 1) {
       const isEnd = segment === 0 || segment === last;
-      if (!isEnd && !cells.has(cellAt(shape, segment))) continue;
+      const cell = cellAt(shape, segment);
+      if (cell !== emptyCell && !cells.has(cell)) emptyCell = cell;
+      if (cell === emptyCell && !isEnd) continue;
       const open = stretches.at(-1);
       const way = nextAfter(open?.way, waysUnder(shape, segment, isEnd));
       if (way && open?.way === way && open.to === segment) open.to += 1;

@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { after, before, describe, test } from 'node:test';
+import { needsShared, sharedPath } from '../../../core/test/support/shared.js';
+import { installedFolder, installMap } from '../../src/services/maps/install.js';
+import { loadRoadMap } from '../../src/services/maps/roadMap.js';
+import { searchPlaces } from '../../src/services/places/search.js';
+import { findRoutes } from '../../src/services/routing/routes.js';
+import { scratchFolder } from '../support/islands.js';
+import { corridorMap, routesPath } from '../support/maps.js';
+import { startTestServer } from '../support/server.js';
+
+const MAKATI = { lat: 14.5547, lng: 121.0244 };
+const ALABANG = { lat: 14.4166, lng: 121.0394 };
+const CALAMBA = { lat: 14.2117, lng: 121.1653 };
+
+describe('on the Luzon corridor', needsShared, () => {
+  let server;
+  before(async () => (server = await startTestServer({ ROAD_MAP: await corridorMap() })));
+  after(() => server.close());
+  const routesFor = async (trip) => (await server.get(routesPath(trip))).body.routes;
+
+  test('each reference trip has its distance, a toll-free choice, and the fastest first', async () => {
+    const trips = JSON.parse(await readFile(sharedPath('tolls/trips.json')));
+    for (const { name, origin, dest, km } of trips) {
+      const routes = await routesFor({ origin: origin.join(), dest: dest.join() });
+      const minutes = routes.map(({ durationMin }) => durationMin);
+      assert.ok(Math.abs(routes[0].distanceKm - km) < 0.1, name);
+      assert.ok(routes.length <= 3 && routes.some(({ crossings }) => crossings.length === 0), name);
+      assert.deepEqual(
+        minutes,
+        minutes.toSorted((a, b) => a - b),
+        name,
+      );
+      assert.equal(new Set(routes.map(({ polyline }) => polyline)).size, routes.length, name);
+    }
+  });
+
+  test('Manila to Baguio takes the published three to four hours', async () => {
+    const [route] = await routesFor({ origin: '14.6575,121.0209', dest: '16.4123,120.596' });
+    assert.ok(route.durationMin > 180 && route.durationMin < 240);
+    assert.equal(route.mainRoads[0], 'North Luzon Expressway');
+  });
+
+  test('the Skyway, the road beneath it and the free road are separate choices', async () => {
+    const choiceOf = ({ crossings }) => {
+      const plazas = crossings.flatMap(({ entryName, exitName }) => [entryName, exitName]);
+      if (plazas.length === 0) return 'free';
+      return plazas.includes('Skyway') ? 'deck' : 'ground';
+    };
+    for (const south of [ALABANG, CALAMBA]) {
+      for (const trip of [
+        { origin: MAKATI, dest: south },
+        { origin: south, dest: MAKATI },
+        { origin: MAKATI, dest: south, roundTrip: true },
+      ])
+        assert.deepEqual((await routesFor(trip)).map(choiceOf).sort(), ['deck', 'free', 'ground']);
+    }
+  });
+
+  test('the middle of Manila Bay is at sea', async () => {
+    const { status, body } = await server.get(routesPath({ origin: '14.52,120.78', dest: MAKATI }));
+    assert.equal(status, 422);
+    assert.match(body.error.message, /origin.*at sea/);
+  });
+
+  test('malls and barangays are found', async () => {
+    const first = async (text) => (await server.get(`/places?q=${text}`)).body.places[0].name;
+    assert.equal(await first('sm megamal'), 'SM Megamall');
+    assert.equal(await first('trinmoa'), 'Ayala Malls TriNoma');
+    assert.equal(await first('brgy. fort bonifacio'), 'Fort Bonifacio');
+  });
+});
+
+test(
+  'an ordinary extract of another country installs, is searched and routes',
+  needsShared,
+  async () => {
+    const { folder } = await scratchFolder();
+    await installMap(folder, { file: sharedPath('map/andorra.osm.pbf') });
+    const map = await loadRoadMap(await installedFolder(folder));
+    const [origin, dest] = ['andorra la vella', 'sant julia de loria'].map(
+      (text) => searchPlaces(map, text)[0],
+    );
+    assert.equal(dest.label, 'Sant Julià de Lòria');
+    const [route] = await findRoutes(map, { origin, dest });
+    assert.ok(route.distanceKm > 5 && route.distanceKm < 9);
+    assert.equal(route.tollTotal, 0);
+  },
+);
