@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Row from '../../components/Row';
+import Words from '../../components/Words';
+import { SPACE } from '../../theme';
+
+export default function EditableCard({ title, action, onEdit, children }) {
+  return (
+    <Card>
+      <Row spread style={styles.head}>
+        <Words kind="heading">{title}</Words>
+        <Button kind="link" icon="edit" title={action} onPress={onEdit} />
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ head: { marginVertical: -SPACE.sm } });

@@ -1,0 +1,51 @@
+import LinkRow from '../../components/LinkRow';
+import ListCard from '../../components/ListCard';
+import ToggleRow from '../../components/ToggleRow';
+import useGoBack from '../../hooks/useGoBack';
+import text from '../../i18n';
+import { shareGpx } from '../../services/driveFiles';
+import { ask } from '../../stores/questions';
+import { amendDrive, deleteWithUndo } from '../../stores/receipts';
+
+const words = text.receipt;
+
+/** Children stand between what a driver adds to a receipt and what they do with it. */
+export default function ReceiptActions({ drive, open, children }) {
+  const goBack = useGoBack();
+
+  async function remove() {
+    if (!(await ask(words.deletion.question))) return;
+    await deleteWithUndo(drive);
+    goBack();
+  }
+
+  return (
+    <>
+      <ListCard>
+        {drive.split.length < 2 && (
+          <LinkRow title={words.split.open} onPress={() => open('split')} />
+        )}
+        <LinkRow
+          icon="edit"
+          title={drive.note ? words.note.title : words.note.add}
+          detail={drive.note}
+          onPress={() => open('note')}
+        />
+        <ToggleRow
+          {...words.work}
+          value={drive.work}
+          onChange={(work) => amendDrive(drive, { work })}
+        />
+      </ListCard>
+      {children}
+      <ListCard>
+        <LinkRow icon="share" title={words.card.title} onPress={() => open('card')} />
+        {drive.points?.length > 0 && (
+          <LinkRow icon="download" title={words.gpx} onPress={() => shareGpx(drive)} />
+        )}
+        <LinkRow icon="refresh" title={words.reprice.title} onPress={() => open('reprice')} />
+        <LinkRow icon="trash" tone="error" title={text.common.delete} onPress={remove} />
+      </ListCard>
+    </>
+  );
+}

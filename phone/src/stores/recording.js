@@ -1,0 +1,97 @@
+import { createDrive, inTurn } from '@fueltoll/core';
+import { create } from 'zustand';
+import text from '../i18n';
+import { newId } from '../services/ids';
+import { askForLocation } from '../services/location';
+import { askToNotify } from '../services/notifications';
+import { changeRecording, recordFor, useActiveDrive } from '../services/recording/active';
+import { showFailure } from '../services/toasts';
+import { countUse } from '../services/usage';
+import { loadDrive, saveDrive } from './drives';
+import { currentRates } from './rates';
+import { getRecord, useRecord } from './records';
+import { useSession } from './session';
+import { loadTolls } from './tolls';
+import { getDefaultVehicle } from './vehicles';
+
+/** A start that an `obstacle` kept from happening, with the `trip` to try again. */
+export const useBlockedStart = create(() => ({ obstacle: null, trip: undefined }));
+
+const takeTurn = inTurn();
+
+/** The drive being recorded, which is `loading` until it is known to be the signed-in account's. */
+export function useRecording() {
+  const user = useSession((session) => session.user);
+  const active = useActiveDrive();
+  return user && user.id !== active.ownerId ? { loading: true, unsaved: active.unsaved } : active;
+}
+
+/** A vehicle that is deleted during a drive still costs it. */
+const stillKept = (vehicle, asAtStart) => (vehicle && !vehicle.deletedAt ? vehicle : asAtStart);
+
+export const useRecordedVehicle = ({ vehicle }) =>
+  stillKept(useRecord('vehicle', vehicle.id), vehicle);
+
+const clearRecording = () => changeRecording((recorder) => recorder.clear());
+
+export const pauseDrive = () => changeRecording((recorder) => recorder.pause());
+
+export const resumeDrive = () => changeRecording((recorder) => recorder.resume());
+
+export const changeDriveVehicle = (id) =>
+  changeRecording((recorder) => recorder.amend({ vehicle: getRecord('vehicle', id) }));
+
+/** Asks again for what recording lacks, and writes again what it could not store. */
+export async function retryRecording() {
+  await askForLocation();
+  await changeRecording();
+}
+
+/** Takes up the signed-in account's unfinished drive, and resolves to it if there is one. */
+export async function claimRecording() {
+  const { user } = useSession.getState();
+  if (!user) throw new Error(text.account.signInFirst);
+  await recordFor(user.id);
+  const { recording } = useActiveDrive.getState();
+  // The app was killed between saving the receipt and clearing the recording.
+  if (recording && (await loadDrive(recording.id))) await clearRecording();
+  return useActiveDrive.getState().recording;
+}
+
+/** Resolves to whether a drive was under way already. If it was paused, it goes on. */
+export const startDrive = (trip = {}) =>
+  takeTurn(async () => {
+    if (await claimRecording()) return resumeDrive().then(() => true);
+    const vehicle = trip.vehicle ?? getDefaultVehicle();
+    if (!vehicle) throw new Error(text.drive.needsVehicle);
+    const obstacle = await askForLocation();
+    useBlockedStart.setState({ obstacle, trip: obstacle ? trip : undefined });
+    if (obstacle) return false;
+    await changeRecording((recorder) => recorder.begin({ ...trip, id: newId(), vehicle }));
+    // Recording does not wait for this answer: the driver may have set off.
+    askToNotify().catch(showFailure);
+    return false;
+  });
+
+async function saveReceipt({ id, vehicle: atStart, typed, passengers, plannedCrossings }, points) {
+  const vehicle = stillKept(getRecord('vehicle', atStart.id), atStart);
+  const [rates, tolls] = await Promise.all([currentRates(vehicle, typed), loadTolls()]);
+  await saveDrive(createDrive({ id, vehicle, points, rates, tolls, passengers, plannedCrossings }));
+  countUse('drive_recorded');
+}
+
+/**
+ * Resolves to the receipt's id, or to nothing if no drive was under way. The recording is cleared
+ * only once its receipt is stored; after any failure it is still there, paused.
+ */
+export const endDrive = () =>
+  takeTurn(async () => {
+    await pauseDrive();
+    const recording = await claimRecording();
+    if (!recording) return undefined;
+    const { points } = useActiveDrive.getState();
+    if (points.length > 0) await saveReceipt(recording, points);
+    await clearRecording();
+    if (points.length === 0) throw new Error(text.drive.nothingRecorded);
+    return recording.id;
+  });
