@@ -52,7 +52,8 @@ export async function claimRecording() {
   const { user } = useSession.getState();
   if (!user) throw new Error(text.account.signInFirst);
   await recordFor(user.id);
-  const { recording } = useActiveDrive.getState();
+  const { ownerId, recording } = useActiveDrive.getState();
+  if (ownerId !== user.id) throw new Error(text.drive.noStorage);
   // The app was killed between saving the receipt and clearing the recording.
   if (recording && (await loadDrive(recording.id))) await clearRecording();
   return useActiveDrive.getState().recording;
@@ -68,6 +69,7 @@ export const startDrive = (trip = {}) =>
     useBlockedStart.setState({ obstacle, trip: obstacle ? trip : undefined });
     if (obstacle) return false;
     await changeRecording((recorder) => recorder.begin({ ...trip, id: newId(), vehicle }));
+    if (!useActiveDrive.getState().recording) throw new Error(text.drive.noStorage);
     // Recording does not wait for this answer: the driver may have set off.
     askToNotify().catch(showFailure);
     return false;

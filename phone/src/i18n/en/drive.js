@@ -60,6 +60,8 @@ export default {
     message:
       'Recording goes on, but the latest part would be lost if the app closed. Free some storage.',
   },
+  noStorage:
+    'Drives cannot be recorded until this device’s storage works. Free some and try again.',
   full: {
     title: 'This drive is as long as one can be',
     message: 'Nothing more is being added. End it and start another.',
@@ -82,7 +84,7 @@ export default {
   signOut: {
     title: 'A drive is being recorded',
     message: 'End it first, so that it is saved to your account.',
-    yes: 'End the drive',
+    yes: 'End and save it',
     no: 'Stay signed in',
   },
   shortcuts: {

@@ -14,7 +14,10 @@ export default function RecordingNotices() {
   return (
     <>
       {unsaved && (
-        <Notice tone="error" {...text.drive.unsaved}>
+        <Notice
+          tone="error"
+          {...(recording ? text.drive.unsaved : { message: text.drive.noStorage })}
+        >
           {retry}
         </Notice>
       )}
