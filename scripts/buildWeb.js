@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
+import { slimWeb } from './slimWeb.js';
 import { ROOT, whenStale } from './stamps.js';
 
 const PHONE = join(ROOT, 'phone');
@@ -28,7 +29,7 @@ function listFilesForOffline(stamp) {
   );
 }
 
-await whenStale(join(WEB_DIR, '.stamp'), INPUTS, (stamp) => {
+await whenStale(join(WEB_DIR, '.stamp'), INPUTS, async (stamp) => {
   const expo = createRequire(join(PHONE, 'package.json')).resolve('expo/bin/cli');
   execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', WEB_DIR], {
     cwd: PHONE,
@@ -36,5 +37,6 @@ await whenStale(join(WEB_DIR, '.stamp'), INPUTS, (stamp) => {
     // Standard output stays free for `npm pack`, which prints the package's name there.
     stdio: ['ignore', process.stderr, process.stderr],
   });
+  await slimWeb(WEB_DIR);
   listFilesForOffline(stamp);
 });
