@@ -1,6 +1,6 @@
 import { daysBetween, shiftDay } from '../basics/days.js';
 import { ascending } from '../basics/lists.js';
-import { priceOfWeek, priceWeeks, selectObservations } from './reference.js';
+import { priceOfWeek, priceWeeks, referencePrice, selectObservations } from './reference.js';
 
 export const TREND_WEEKS = 26;
 
@@ -22,7 +22,7 @@ function trendOf(weeks) {
   })).reverse();
 }
 
-/** What there is to show for a region, a grade and perhaps a city. */
+/** What there is to show for a region, a grade and perhaps a city. Costs use `suggested`. */
 export function browsePrices(observations, { region, grade, city: wanted }) {
   const inRegion = selectObservations(observations, { region, grade });
   const cities = [...new Set(inRegion.map((row) => row.city).filter(Boolean))].sort();
@@ -33,6 +33,7 @@ export function browsePrices(observations, { region, grade, city: wanted }) {
     cities,
     city: choice.city,
     latest: weeks.length ? { ...weeks[0], ...priceOfWeek(weeks[0]) } : null,
+    suggested: referencePrice(inRegion, { region, grade }),
     trend,
     missingWeeks: trend.filter(({ unitPrice }) => unitPrice == null).length,
     rows: selectObservations(inRegion, choice).sort(

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import useChartKit from '../hooks/useChartKit';
 import { FACE, useColors } from '../theme';
 
 const HEIGHT = 190;
 
-/** Gives a chart its size and the app's colours, and stands for it to a screen reader. */
-export default function ChartFrame({ label, children: draw }) {
+/** The chart-kit chart named by `kind`, in the app's size and colours. Other props are the chart's. */
+export default function ChartFrame({ kind, label, ...chart }) {
+  const Chart = useChartKit()?.[kind];
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const theme = {
@@ -27,8 +29,18 @@ export default function ChartFrame({ label, children: draw }) {
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <View aria-hidden>
-        {width > 0 &&
-          draw({ width, height: HEIGHT, theme, legend: false, showHorizontalGridLines: true })}
+        {Chart && width > 0 && (
+          <Chart
+            // chart-kit keeps its old axis labels if it renders twice in a frame, so new data gets a new chart.
+            key={JSON.stringify(chart.data)}
+            width={width}
+            height={HEIGHT}
+            theme={theme}
+            legend={false}
+            showHorizontalGridLines
+            {...chart}
+          />
+        )}
       </View>
     </View>
   );

@@ -1,4 +1,3 @@
-import { LineChart } from 'react-native-chart-kit/v2';
 import ChartFrame from './ChartFrame';
 
 const FIT_TO_VALUES = { min: 'dataMin', max: 'dataMax', nice: true };
@@ -8,21 +7,18 @@ export default function TrendChart({ label, points, format }) {
   // Two points can share a label, so their places tell them apart.
   const data = points.map(({ value }, index) => ({ place: String(index), value }));
   return (
-    <ChartFrame label={label}>
-      {(frame) => (
-        <LineChart
-          {...frame}
-          data={data}
-          xKey="place"
-          yKey="value"
-          showDots
-          yDomain={FIT_TO_VALUES}
-          labelStrategy="skip"
-          labelMinGap={16}
-          formatXLabel={(place) => points[place].label}
-          formatYLabel={format}
-        />
-      )}
-    </ChartFrame>
+    <ChartFrame
+      kind="LineChart"
+      label={label}
+      data={data}
+      xKey="place"
+      yKey="value"
+      showDots
+      yDomain={FIT_TO_VALUES}
+      labelStrategy="skip"
+      labelMinGap={16}
+      formatXLabel={(place) => points[place].label}
+      formatYLabel={format}
+    />
   );
 }

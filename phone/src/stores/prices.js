@@ -6,7 +6,7 @@ import { fetchObservations } from '../api/prices';
 import { referenceStore } from '../offline/reference';
 import { useOnline } from './connection';
 import { useSession } from './session';
-import { getSettings, setSetting, useSettings } from './settings';
+import { setSetting, useSettings } from './settings';
 
 export const FIRST_REGION = 'NCR';
 
@@ -40,12 +40,7 @@ export const setPriceRegion = (region) =>
     ? setSetting('region', region)
     : useVisitor.setState({ region });
 
-const priceRegion = () =>
-  (isSignedIn(useSession.getState()) ? getSettings() : useVisitor.getState()).region;
-
 export const refreshRegionPrices = (region) => copyOf(region).refresh();
-
-export const refreshPrices = () => refreshRegionPrices(priceRegion());
 
 /** A region's observations as `data`, fetched afresh when first shown and on reconnecting. */
 export function useObservations(region) {

@@ -1,10 +1,12 @@
 import { REGIONS } from '@fueltoll/core';
 import { count, day, pesos } from '../format';
+import costs from './costs';
 
 const regionName = (region) => REGIONS.find(({ id }) => id === region)?.name ?? region;
 
 function range({ low, high }) {
-  if (low == null) return high == null ? 'No range published' : `Up to ${pesos(high)}`;
+  if (low == null) return high == null ? 'No range' : `Up to ${pesos(high)}`;
+  if (low === high) return pesos(low);
   return high == null ? `From ${pesos(low)}` : `${pesos(low)} to ${pesos(high)}`;
 }
 
@@ -27,6 +29,8 @@ export default {
   perLitre: (price) => `${pesos(price)}/L`,
   latestDetail: (week, city) =>
     `${BASES[city && week.priceBasis === 'median' ? 'common' : week.priceBasis]}, week of ${day(week.date)}. ${range(week)}.`,
+  suggested: (region, price) =>
+    `Costs in ${regionName(region)} use ${costs.price({ kind: 'fuel', ...price })}.`,
   setRegion: 'Set my region',
   myRegion: 'My region',
   regionSet: (region) => `Costs now use prices for ${regionName(region)}.`,
@@ -58,8 +62,9 @@ export default {
   },
   observations: 'Observations',
   place: ({ city, region }) => city ?? `All of ${regionName(region)}`,
-  rowDetail: (row) => `Week of ${day(row.date)} · ${range(row)}`,
-  common: ({ common }) => (common == null ? '' : `${pesos(common)} common`),
+  week: ({ date }) => `Week of ${day(date)}`,
+  range,
+  common: ({ common }) => (common == null ? 'No common price' : `Common ${pesos(common)}`),
   prompt: {
     title: 'Where do you buy fuel?',
     hint: 'Choose a region, and fuel is priced from the Department of Energy’s weekly figures.',

@@ -1,34 +1,21 @@
 import { browsePrices, gradeOf, GRADES } from '@fueltoll/core';
 import { useMemo, useState } from 'react';
-import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
-import FigureLine from '../../components/FigureLine';
 import PickerField from '../../components/form/PickerField';
 import ListPage from '../../components/ListPage';
 import Loading from '../../components/Loading';
 import RegionField from '../../components/prices/RegionField';
 import Row from '../../components/Row';
-import Stack from '../../components/Stack';
 import Words from '../../components/Words';
 import text from '../../i18n';
 import { FIRST_REGION, useObservations, usePriceRegion } from '../../stores/prices';
 import { useDefaultVehicle } from '../../stores/vehicles';
+import ObservationCard from './ObservationCard';
 import PriceOverview from './PriceOverview';
 import RefreshNotice from './RefreshNotice';
 import SetRegionButton from './SetRegionButton';
 
 const asOptions = (names) => names.map((name) => ({ value: name, title: name }));
-
-const renderObservation = ({ item }) => (
-  <Card>
-    <Stack gap="xs">
-      <FigureLine strong name={text.prices.place(item)} figure={text.prices.common(item)} />
-      <Words kind="small" tone="quiet">
-        {text.prices.rowDetail(item)}
-      </Words>
-    </Stack>
-  </Card>
-);
 
 export default function FuelPricesScreen() {
   const mine = usePriceRegion().region;
@@ -49,7 +36,7 @@ export default function FuelPricesScreen() {
       footer={region !== mine && <SetRegionButton region={region} />}
       data={found.rows}
       keyExtractor={(row) => `${row.date} ${row.city} ${row.grade}`}
-      renderItem={renderObservation}
+      renderItem={({ item }) => <ObservationCard observation={item} />}
       ListEmptyComponent={
         copy.loading ? <Loading /> : <EmptyState emoji="⛽" {...text.prices.empty} />
       }

@@ -11,7 +11,7 @@ import { shortDay, shortPesos } from '../../i18n/format';
 
 export default function PriceOverview({ region, grade, mine, found }) {
   const today = useToday();
-  const { city, latest, trend, missingWeeks } = found;
+  const { city, latest, suggested, trend, missingWeeks } = found;
   const { stale, gaps } = text.prices;
   const points = trend.map(({ date, unitPrice }) => ({ label: shortDay(date), value: unitPrice }));
   return (
@@ -21,7 +21,13 @@ export default function PriceOverview({ region, grade, mine, found }) {
         amount={text.prices.perLitre(latest.unitPrice)}
         detail={text.prices.latestDetail(latest, city)}
         corner={mine && <Badge tone="good" title={text.prices.myRegion} />}
-      />
+      >
+        {suggested.unitPrice !== latest.unitPrice && (
+          <Words kind="small" tone="onPanelQuiet">
+            {text.prices.suggested(region, suggested)}
+          </Words>
+        )}
+      </TotalPanel>
       {isStalePrice(latest.date, today) && (
         <Notice tone="caution" title={stale.title} message={stale.message(latest.date)} />
       )}

@@ -1,4 +1,3 @@
-import { BarChart } from 'react-native-chart-kit/v2';
 import ChartFrame from '../../components/ChartFrame';
 import text from '../../i18n';
 import { shortDay, shortPesos } from '../../i18n/format';
@@ -7,18 +6,17 @@ const PARTS = ['fuelCost', 'tollTotal'];
 
 export default function DailySpendChart({ days }) {
   return (
-    <ChartFrame label={text.reports.byDay}>
-      {(frame) => (
-        <BarChart
-          {...frame}
-          mode="stacked"
-          data={days}
-          xKey="day"
-          yKeys={PARTS}
-          formatXLabel={shortDay}
-          formatYLabel={shortPesos}
-        />
-      )}
-    </ChartFrame>
+    <ChartFrame
+      kind="BarChart"
+      label={text.reports.byDay}
+      mode="stacked"
+      barRadius={2}
+      yTickCount={4}
+      data={days}
+      xKey="day"
+      yKeys={PARTS}
+      formatXLabel={shortDay}
+      formatYLabel={shortPesos}
+    />
   );
 }
