@@ -82,7 +82,7 @@ test('one driver measures and publishes; another adopts it, and their plan’s c
   await theirs.goto('/vehicles');
   await tap(theirs, 'Edit Vios');
   await tap(theirs, /^Adopt shared profile/);
-  await type(theirs, 'Make and model', 'TOYOTAvios');
+  await theirs.getByRole('searchbox', { name: 'Make and model' }).fill('TOYOTAvios');
   await tap(theirs, /^Toyota Vios 1.3 1 driver/);
   await tap(theirs, 'Save');
   await see(theirs, 'Vios saved.');

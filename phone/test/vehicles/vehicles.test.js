@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { logOf } from '../../../core/test/support/logs';
@@ -8,6 +8,7 @@ import { getRecord } from '../../src/stores/records';
 import { getDefaultVehicle, getVehicleLogs, saveVehicle } from '../../src/stores/vehicles';
 import { signInAfresh } from '../support/account';
 import { openApp, setOnline } from '../support/app';
+import { fill, press, see } from '../support/plans';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -35,18 +36,6 @@ const PROFILE = {
   samples: 3,
 };
 
-async function press(name, role = 'button') {
-  const controls = await screen.findAllByRole(role, { name });
-  await act(async () => void fireEvent.press(controls.at(-1)));
-}
-
-async function type(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
-
-const see = async (words) => expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
-
 let server;
 beforeEach(async () => {
   server = await signInAfresh();
@@ -59,8 +48,8 @@ test('acceptance check 4: full fills at 10,000 km and 10,500 km, of 40 L, show 1
   await openApp('Log', { vehicleId: 'car', kind: 'fuel' });
   for (const odometer of ['10,000', '10,500']) {
     await press('Add a fill');
-    await type('Odometer (km)', odometer);
-    await type('Litres', '40');
+    await fill('Odometer (km)', odometer);
+    await fill('Litres', '40');
     await press('Save');
   }
   await see('12.5 km/L');
@@ -76,12 +65,12 @@ test('a fill is backdated with the phone’s date picker, and refused past its n
   await act(async () =>
     screen.UNSAFE_getByType('DateTimePicker').props.onValueChange({}, new Date(2025, 0, 10)),
   );
-  await type('Litres', '40');
-  await type('Odometer (km)', '2100');
+  await fill('Litres', '40');
+  await fill('Odometer (km)', '2100');
   await press('Save');
   await see(/Jan 20, 2025 at 2,000 km is later and reads less/);
   expect(getVehicleLogs('car')).toHaveLength(2);
-  await type('Odometer (km)', '1500');
+  await fill('Odometer (km)', '1500');
   await press('Save');
   expect(getVehicleLogs('car')[2]).toMatchObject({ date: '2025-01-10', odometerKm: 1500 });
 });
@@ -103,10 +92,10 @@ test('an electric car’s unlikely figure is queried, and it can become the defa
   await openApp('VehicleEdit');
   await press('Save');
   await see('Name is needed');
-  await type('Name', 'Atto 3');
+  await fill('Name', 'Atto 3');
   await press(/Electric/, 'radio');
   await see(/6.0 km\/kWh · typical figure.*not a tariff/s);
-  await type('Dashboard km/kWh', '16');
+  await fill('Dashboard km/kWh', '16');
   await press('Make this my default', 'switch');
   await press('Save');
   await press('Check again');
