@@ -1,4 +1,4 @@
-import { createDrive } from '../../src/index.js';
+import { assembleTolls, createDrive, settleDrive } from '../../src/index.js';
 
 export const CAR = { id: 'car', name: 'Vios', type: 'petrol', effSource: 'dashboard', kmPerL: 10 };
 
@@ -58,3 +58,60 @@ export const bare = (drive) =>
       driveId: drive.id,
     })),
   });
+
+export const edited = (drive, changes) => frozen(settleDrive({ ...drive, ...changes }));
+
+export const withFare = (drive, index, fare) =>
+  edited(drive, {
+    crossings: drive.crossings.map((each, at) =>
+      at === index ? { ...each, fare, basis: 'user', corrected: true } : each,
+    ),
+  });
+
+export const legsOf = ({ crossings }) =>
+  crossings.map(
+    ({ entryName, exitName, fare, basis }) => `${entryName}>${exitName} ${fare} ${basis}`,
+  );
+
+const ROADS = {
+  SOUTH: { Alpha: 14.6, Bravo: 14.7, Charlie: 14.8, Delta: 14.9 },
+  NORTH: { Echo: 15, Foxtrot: 15.1 },
+};
+
+const mapValues = (object, change) =>
+  Object.fromEntries(
+    Object.entries(object).map(([key, value], index) => [key, change(value, index)]),
+  );
+
+/** `fares` are by the number of segments driven. */
+const edition = (expressway, effectiveFrom, fares) => ({
+  expressway,
+  effectiveFrom,
+  sourceId: 'made-up',
+  exits: Object.keys(ROADS[expressway]).join('|'),
+  entries: mapValues(ROADS[expressway], (_, entry) =>
+    Object.keys(ROADS[expressway])
+      .map((_name, exit) => fares[Math.abs(exit - entry) - 1] ?? '-')
+      .join(' '),
+  ),
+});
+
+/** Two made-up expressways along longitude 121. The southern one's fares double in 2027. */
+export const TOLLS = {
+  ...assembleTolls({
+    systems: Object.entries(ROADS).map(([id, plazas]) => ({
+      id,
+      name: id,
+      rfid: 'Easytrip',
+      segmentsAddUp: true,
+      chains: [Object.keys(plazas)],
+    })),
+    plazas: mapValues(ROADS, (plazas) => mapValues(plazas, (lat) => ({ booths: [`${lat},121`] }))),
+    fares: [
+      edition('SOUTH', '2026-01-01', [100, 180, 250]),
+      edition('SOUTH', '2027-01-01', [200, 360, 500]),
+      edition('NORTH', '2026-01-01', [70]),
+    ],
+    sources: [{ id: 'made-up', table: 'copy' }],
+  }),
+};
