@@ -1,0 +1,58 @@
+import { philippineDay } from '../basics/days.js';
+import { joinOpenCrossings } from '../tolls/index.js';
+import { withWholeTolls } from './keptTolls.js';
+import { gapBetween } from './mergeRules.js';
+import { contains, lengthOf, runsOf, spanOf } from './spans.js';
+import { inOrderPassed, isTimed, pricedLike, spanOfToll } from './tollTimes.js';
+
+/** From the pumps to the car park of a rest stop. */
+const WITHIN_A_STOP_KM = 1;
+
+/** The crossings that were cut through, and whose pieces all meet again in these parts. */
+const reunitedIn = (parts) =>
+  runsOf(parts, (earlier, later) => lengthOf(gapBetween(earlier, later)) === 0).flatMap((run) => {
+    const covered = { ...spanOf(run[0]), to: spanOf(run.at(-1)).to };
+    const spansSeam = (span) =>
+      contains(covered, span) && !run.some((part) => contains(spanOf(part), span));
+    return run
+      .flatMap((part) => part.trimmedTolls ?? [])
+      .filter((toll) => spansSeam(spanOfToll(toll)));
+  });
+
+function withUniqueIds(crossings) {
+  const seen = new Set();
+  return crossings.map((crossing, index) => {
+    const unique = seen.has(crossing.id)
+      ? { ...crossing, id: `${crossing.id}-${index}` }
+      : crossing;
+    seen.add(unique.id);
+    return unique;
+  });
+}
+
+/** The parts' crossings, with those that carry on across a seam made one. */
+export function mergedTolls(parts, tolls) {
+  const removedCrossings = parts.flatMap((part) => part.removedCrossings);
+  const all = withWholeTolls(
+    { crossings: parts.flatMap((part) => part.crossings), removedCrossings },
+    reunitedIn(parts),
+  );
+  const detours = parts.filter((part) => part.distanceKm > WITHIN_A_STOP_KM).map(spanOf);
+  const meet = (a, b) => !detours.some((span) => contains({ from: a.exitAt, to: b.entryAt }, span));
+  const join = (run) =>
+    joinOpenCrossings(run, tolls, philippineDay(parts[0].startAt)).map((crossing) => {
+      if (run.includes(crossing)) return crossing;
+      const { original: _ofOnePiece, ...joined } = crossing;
+      return pricedLike(
+        parts.findLast((part) => spanOf(part).from <= joined.entryAt) ?? parts[0],
+        joined,
+        tolls,
+      );
+    });
+  const timed = inOrderPassed(all.filter(isTimed));
+  const crossings = [
+    ...(tolls ? runsOf(timed, meet).flatMap(join) : timed),
+    ...all.filter((each) => !isTimed(each)),
+  ];
+  return { crossings: withUniqueIds(crossings), removedCrossings };
+}
