@@ -60,6 +60,13 @@ test('passengers, typed figures and another vehicle cost the routes again with n
   await fill('Price, ₱/L', '₱70,50');
   await press('Use these figures');
   await see('Fuel ₱1,692.00');
+  await press(/^Figures/);
+  await fill('Efficiency, km/L', '');
+  await press('Use these figures');
+  await see('Fuel ₱1,410.00');
+  await press('Pin');
+  await see('Pinned to Home.');
+  expect(getRecords('plan')[0].typed).toEqual({ fuel: { unitPrice: 70.5 } });
 
   await act(() => saveRecord('vehicle', { ...VIOS, id: 'wigo', name: 'Wigo', kmPerL: 20 }));
   fireEvent(screen.UNSAFE_getAllByProps({ value: 'vios' })[0], 'change', 'wigo');

@@ -5,13 +5,14 @@ const words = text.plan.total;
 
 export default function PlanTotal({ editor: { plan, estimate }, leadWithShare }) {
   const { passengers } = plan;
-  const { chosen } = estimate;
+  const { chosen, vehicle } = estimate;
   const asShare = leadWithShare && passengers > 1;
   const details = [
     passengers > 1 &&
       chosen.total > 0 &&
       (asShare ? words.ofWhole : words.each)(chosen, passengers),
-    text.plan.routes.extent(chosen.route),
+    words.extent(chosen.route),
+    !vehicle.id && words.typical(vehicle.type),
     chosen.incomplete && words.missing(chosen),
   ];
   return (
