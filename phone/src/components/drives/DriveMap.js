@@ -1,10 +1,13 @@
 import text from '../../i18n';
 import { useTolls } from '../../stores/tolls';
 import RouteMap from '../map/RouteMap';
-import { tollMarkers } from '../tolls/tollMarkers';
 
 /** A track with its plazas. While it is `live`, its last point is where the car is now. */
 export default function DriveMap({ points, crossings, live, height, as: Map = RouteMap }) {
+  const passed = crossings.flatMap(({ entryPlazaId, exitPlazaId }) => [entryPlazaId, exitPlazaId]);
+  const plazas = useTolls()
+    .plazas.filter(({ id, lat }) => lat != null && passed.includes(id))
+    .map(({ id, lat, lng, name }) => ({ id, lat, lng, kind: 'toll', label: name }));
   const ends = points.length
     ? [
         { ...points[0], id: 'start', kind: 'start' },
@@ -16,7 +19,7 @@ export default function DriveMap({ points, crossings, live, height, as: Map = Ro
       label={text.drive.map}
       height={height}
       lines={[{ id: 'track', points }]}
-      markers={[...tollMarkers(crossings, useTolls()), ...ends]}
+      markers={[...plazas, ...ends]}
     />
   );
 }

@@ -3,6 +3,9 @@ import costs from './costs';
 
 const unitNames = { fuel: 'Litres', charge: 'kWh' };
 
+const trip = ({ entryName, exitName }) =>
+  [entryName, exitName].filter(Boolean).join(' to ') || 'Toll';
+
 export default {
   title: 'Receipt',
   when: ({ startAt, endAt }) => `${dayAndTime(startAt)}${endAt ? ` – ${time(endAt)}` : ''}`,
@@ -30,6 +33,9 @@ export default {
   tolls: {
     edit: 'Edit tolls',
     none: 'No tolls on this drive.',
+    trip,
+    amount: ({ fare }) => (fare == null ? 'fare unknown' : pesos(fare)),
+    switchTo: (other) => `Switch to ${trip(other)}`,
     add: 'Add a toll',
     change: 'Change',
     changeTitle: 'Change this toll',

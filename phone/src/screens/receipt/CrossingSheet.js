@@ -1,4 +1,4 @@
-import { correctCrossing, crossingForm, plazasOf, statedCrossing } from '@fueltoll/core';
+import { correctCrossing, crossingForm, statedCrossing } from '@fueltoll/core';
 import Bound from '../../components/form/Bound';
 import FormSheet from '../../components/form/FormSheet';
 import PickerField from '../../components/form/PickerField';
@@ -56,7 +56,7 @@ export default function CrossingSheet({ drive, crossing, onClose }) {
           form={form}
           name={name}
           label={label}
-          options={optionsOf(plazasOf(tolls, expressway))}
+          options={optionsOf(tolls.plazas.filter((plaza) => plaza.expressway === expressway))}
         />
       ))}
       <Bound

@@ -5,12 +5,12 @@ import Row from '../../components/Row';
 import Words from '../../components/Words';
 import { SPACE } from '../../theme';
 
-export default function EditableCard({ title, action, onEdit, children }) {
+export default function EditableCard({ title, action, icon = 'edit', onEdit, children }) {
   return (
     <Card>
       <Row spread style={styles.head}>
         <Words kind="heading">{title}</Words>
-        <Button kind="link" icon="edit" title={action} onPress={onEdit} />
+        <Button kind="link" icon={icon} title={action} onPress={onEdit} />
       </Row>
       {children}
     </Card>

@@ -21,7 +21,6 @@ import RepriceSheet from './RepriceSheet';
 import SplitCard from './SplitCard';
 import SplitSheet from './SplitSheet';
 import TollsCard from './TollsCard';
-import TollsSheet from './TollsSheet';
 
 const SHEETS = {
   card: CardSheet,
@@ -29,7 +28,6 @@ const SHEETS = {
   note: NoteSheet,
   reprice: RepriceSheet,
   split: SplitSheet,
-  tolls: TollsSheet,
 };
 
 function mainAction(drive, open) {
@@ -61,7 +59,7 @@ export default function ReceiptScreen({ route }) {
       {drive.incomplete && <MissingPrice drive={drive} />}
       {drive.original && <RepricedNotice drive={drive} />}
       {drive.points?.length > 0 && <DriveMap points={drive.points} crossings={drive.crossings} />}
-      <TollsCard drive={drive} onEdit={() => open('tolls')} />
+      <TollsCard drive={drive} />
       <FuelCard drive={drive} onEdit={() => open('fuel')} />
       {drive.split.length > 1 && <SplitCard drive={drive} onEdit={() => open('split')} />}
       <ReceiptActions drive={drive} open={open}>
