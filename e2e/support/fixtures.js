@@ -5,6 +5,8 @@ import { giveSession, PHONE } from './browser.js';
 
 export { expect };
 
+const OTHER_HOST = /^https?:\/\/(?!(127\.0\.0\.1|localhost):)/;
+
 export const test = base.extend({
   /** The real server on the outline map, shared by the tests of one worker. */
   server: [
@@ -19,10 +21,13 @@ export const test = base.extend({
 
   baseURL: ({ server }, use) => use(server.url),
 
-  /** An error that reaches the page fails the test. */
+  /** An error that reaches the page fails the test, and so does a call to another host. */
   async context({ context }, use) {
     const errors = [];
     context.on('weberror', (failure) => errors.push(failure.error().message));
+    context.on('request', (request) => {
+      if (OTHER_HOST.test(request.url())) errors.push(`The page called ${request.url()}`);
+    });
     await use(context);
     expect(errors).toEqual([]);
   },
