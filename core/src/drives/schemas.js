@@ -10,7 +10,7 @@ export const LONGEST_DRIVE_NOTE = 500;
 const MOST_LINES = 500;
 const LATEST_MS = Date.UTC(9999, 0);
 
-export const isTrackPoint = (point) =>
+const isTrackPoint = (point) =>
   Number.isFinite(point?.lat) &&
   Number.isFinite(point.lng) &&
   Number.isFinite(point.t) &&

@@ -11,7 +11,7 @@ function leadingLines(energy) {
 }
 
 /** The litres or kWh of several lines of one kind, and their mean price. */
-export function unitsAndPriceOf(lines) {
+function unitsAndPriceOf(lines) {
   const measured = lines.filter(({ units }) => units != null);
   const priced = lines.filter(({ unitPrice }) => unitPrice != null);
   const pricedUnits = sumOf(priced, ({ units }) => units ?? 0);
