@@ -7,4 +7,5 @@ export * from './money.js';
 export * from './numbers.js';
 export * from './periods.js';
 export * from './refusal.js';
+export * from './remember.js';
 export * from './text.js';

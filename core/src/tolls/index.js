@@ -1,1 +1,10 @@
-export { assembleTolls, plazaIdOf, TOLLS_VERSION } from './tables.js';
+export { tollsByAccount } from './accounts.js';
+export { createCrossingReader, detectCrossings } from './detect.js';
+export { priceCrossing } from './fares.js';
+export { otherLevelOf } from './levels.js';
+export * as plane from './plane.js';
+export { crossingsOfRoute } from './planned.js';
+export { plazasOf } from './plazas.js';
+export { prepareCrossings } from './prepared.js';
+export { joinOpenCrossings } from './seams.js';
+export { assembleTolls, plazaIdOf, placesOfPlaza, TOLLS_VERSION } from './tables.js';

@@ -21,11 +21,25 @@ function readPlaza(expressway, name, written) {
   const booths = readPlaces(written.booths);
   const doubtfulBooths = readPlaces(written.doubtfulBooths);
   const junctions = readPlaces(written.junctions);
+  const approaches = readPlaces(written.approaches);
   // One real booth stands for the plaza: the average of several can be 240 m from any road.
   const [place = { lat: null, lng: null }] = [...booths, ...doubtfulBooths, ...junctions];
   const id = plazaIdOf(expressway, name);
-  return { id, name, expressway, ...place, ...written, booths, doubtfulBooths, junctions };
+  return {
+    id,
+    name,
+    expressway,
+    ...place,
+    ...written,
+    booths,
+    doubtfulBooths,
+    junctions,
+    approaches,
+  };
 }
+
+export const placesOfPlaza = (plaza) =>
+  plaza.booths.concat(plaza.doubtfulBooths, plaza.junctions, plaza.approaches);
 
 function readEdition({ exits, entries, ...edition }) {
   const idOf = (name) => plazaIdOf(edition.expressway, name);
@@ -49,4 +63,6 @@ export const assembleTolls = ({ systems, plazas, fares, sources }) => ({
   editions: fares.map(readEdition),
   sources,
   lines: [],
+  gates: [],
+  streets: [],
 });

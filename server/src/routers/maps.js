@@ -3,6 +3,7 @@ import { checked } from '../middleware/input.js';
 import { nearestQuerySchema, placeQuerySchema, routeQuerySchema } from '../schemas/maps.js';
 import { basemapOf } from '../services/maps/basemap.js';
 import { nearestPlace, searchPlaces } from '../services/places/search.js';
+import { findRoutes } from '../services/routing/routes.js';
 
 export default function mapsRouter({ maps }) {
   return Router()
@@ -11,7 +12,6 @@ export default function mapsRouter({ maps }) {
       response.json({ ok: true, map: { kind: maps.current().kind, building } });
     })
     .get('/routes', async (request, response) => {
-      const { findRoutes } = await import('../services/routing/routes.js');
       const trip = checked(routeQuerySchema, request.query);
       response.json({ routes: await findRoutes(maps.current(), trip) });
     })

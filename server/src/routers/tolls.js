@@ -1,5 +1,12 @@
 import { Router } from 'express';
+import { remembered } from '#core';
+import { tollsOf } from '../services/tolls/body.js';
 
-export default function tollsRouter() {
-  return Router();
+const jsonOf = remembered((map) => Buffer.from(JSON.stringify(tollsOf(map))));
+
+export default function tollsRouter({ maps }) {
+  // With no-cache a client keeps its copy and asks by ETag, so unchanged tables cost it a 304.
+  return Router().get('/tolls', (_request, response) => {
+    response.set('Cache-Control', 'no-cache').type('json').send(jsonOf(maps.current()));
+  });
 }

@@ -1,9 +1,10 @@
 import { roundTo, sumOf } from '#core';
 import { isTownBoundary } from '../places/boundaries.js';
 import { kindOf, namesOf } from '../places/kinds.js';
-import { isExpresswayWay } from '../tolls/lines.js';
+import { isExpresswayWay } from '../tolls/roads.js';
 import { badExtract, readBackwards } from './pbfReader.js';
 import { positionStore } from './positions.js';
+import { readStreetsNear } from './streets.js';
 
 const MAIN_ROAD = /^(motorway|trunk|primary|secondary|tertiary)$/;
 const CORNERS_OF_AN_AREA = 8;
@@ -79,6 +80,7 @@ export async function readExtract(file, onProgress) {
     boundaries: boundaries.map(linesOf).filter((lines) => lines.every(({ length }) => length > 1)),
     roads: located(roads),
     expressways: located(expressways),
+    streets: await readStreetsNear(file, located(expressways)),
     ferries: located(ferries),
   };
 }

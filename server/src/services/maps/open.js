@@ -48,6 +48,7 @@ async function openRoadMap({ config, log }) {
   return {
     current: installed.current,
     isBuilding: () => build !== null,
+    built,
     close() {
       installed.stop();
       build?.stop();
@@ -63,6 +64,7 @@ export async function openMaps({ config, log }) {
   return {
     current: () => road.current() ?? (outline ??= loadOutlineMap(mapsDirOf(config))),
     isBuilding: () => road.isBuilding?.() ?? false,
+    built: road.built,
     close: () => Promise.all([road.close?.(), finishEngineCalls()]),
   };
 }

@@ -29,8 +29,8 @@ function readChains() {
 
 function drawExpressway(sketch, { system, plazas }) {
   const tags = { highway: 'motorway', oneway: 'yes', toll: 'yes', name: system.name };
-  const draw = (from, to) =>
-    sketch.way([from, to], { ...tags, expressway: system.id, from: from.id, to: to.id });
+  const level = plazas[0].name === system.deck?.plaza && { deck: 'yes' };
+  const draw = (from, to) => sketch.way([from, to], { ...tags, expressway: system.id, ...level });
   plazas.slice(1).forEach((plaza, index) => {
     draw(plazas[index], plaza);
     draw(plaza, plazas[index]);

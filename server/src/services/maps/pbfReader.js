@@ -70,14 +70,16 @@ async function withBlocks(file, use) {
 /** Refuses, in a moment, a file that is missing, of another kind or cut short. */
 export const checkExtract = (file) => withBlocks(file, () => {});
 
-/**
- * Calls `visit(elements, shareDone)` block by block, from the end: relations, then ways, then nodes.
- * In that order each is met after whatever needs it, so one pass is enough.
- */
-export const readBackwards = (file, visit) =>
+const readerIn = (order) => (file, visit) =>
   withBlocks(file, async (blocks, handle) => {
-    for (const [index, { start, length }] of blocks.reverse().entries()) {
+    for (const [index, { start, length }] of order(blocks).entries()) {
       const elements = parse(unpack(await readBytes(handle, start, length)), {});
-      visit(elements.reverse(), (index + 1) / blocks.length);
+      visit(order(elements), (index + 1) / blocks.length);
     }
   });
+
+/** Calls `visit(elements, shareDone)` block by block: nodes, then ways, then relations. */
+export const readForwards = readerIn((items) => items);
+
+/** From the end, so that each element is met after whatever needs it. */
+export const readBackwards = readerIn((items) => items.reverse());

@@ -1,0 +1,72 @@
+import { apart, toPlane } from '../plane.js';
+import { roadMetres } from '../plazas.js';
+import { tripOfVisits } from './trip.js';
+
+/** Whether the car came straight on from one booth of a plaza to another, not back to it later. */
+const isSameVisit = (visit, pass) =>
+  pass.driven - visit.last.driven <= 2 * apart(visit.last, pass) + 500;
+
+const keptToRoad = (from, to, metres) => to.driven - from.driven <= 1.5 * metres + 2000;
+
+/** The two systems' plazas on their boundary, which are known by sharing their booths. */
+function boundaryOf(system, next) {
+  for (const plaza of system.plazas) {
+    const twin = next.plazas.find(({ lat, lng }) => lat && lat === plaza.lat && lng === plaza.lng);
+    if (twin) return [plaza, twin];
+  }
+  return null;
+}
+
+/**
+ * Reads tolls from booths alone, for one unbroken stretch of a track that begins at `start`. Through
+ * traffic passes ramp booths too, so a trip is from the first plaza of a system to the last.
+ */
+export function createPairing(start, onTrip) {
+  const underWay = new Map();
+  let latest;
+
+  function begin(system, visits) {
+    const trip = underWay.has(system) && tripOfVisits(underWay.get(system), { start });
+    if (trip) onTrip(trip);
+    underWay.set(system, visits);
+  }
+
+  function visit(pass) {
+    const { plaza, sure } = pass;
+    const visits = underWay.get(plaza.system) ?? [];
+    const [before, earlier] = [visits.at(-1), visits.find((each) => each.plaza === plaza)];
+    const fresh = { plaza, sure, first: pass, last: pass };
+    if (earlier && isSameVisit(earlier, pass)) {
+      Object.assign(earlier, { last: pass, sure: sure || earlier.sure });
+    } else if (
+      earlier === before ||
+      !keptToRoad(before.last, pass, roadMetres(before.plaza, plaza))
+    ) {
+      begin(plaza.system, [fresh]);
+    } else if (earlier) begin(plaza.system, [{ ...before, first: before.last }, fresh]);
+    else visits.push(fresh);
+  }
+
+  /** A through driver stops at no booth where one system hands over to the next. */
+  function crossBoundary(from, to) {
+    const twins = boundaryOf(from.plaza.system, to.plaza.system);
+    if (!twins || twins.includes(from.plaza) || twins.includes(to.plaza)) return;
+    const [before, after] = [roadMetres(from.plaza, twins[0]), roadMetres(twins[1], to.plaza)];
+    if (!keptToRoad(from, to, before + after)) return;
+    const part = (key) =>
+      Math.round(from[key] + ((to[key] - from[key]) * before) / (before + after));
+    const when = { t: part('t'), driven: part('driven'), count: part('count') };
+    for (const plaza of twins) visit({ ...to, ...toPlane(plaza), ...when, plaza, sure: true });
+  }
+
+  return {
+    take(pass) {
+      if (latest && latest.plaza.system !== pass.plaza.system) crossBoundary(latest, pass);
+      visit(pass);
+      latest = pass;
+    },
+    /** The trips under way, were the stretch to stop at `end`. */
+    trips: (end) =>
+      [...underWay.values()].flatMap((visits) => tripOfVisits(visits, { start, end }) ?? []),
+  };
+}

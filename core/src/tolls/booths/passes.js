@@ -1,0 +1,51 @@
+import { remembered } from '../../basics/remember.js';
+import {
+  gridOf,
+  headingOf,
+  metresAlong,
+  segmentBetween,
+  segmentsAlong,
+  squaredGap,
+  toPlane,
+} from '../plane.js';
+import { linked } from '../plazas.js';
+
+const WITHIN_M = 60;
+const LONGEST_INDEXED_STEP_M = 250;
+
+/** A plaza's booths and junctions. Only at a booth of known name is a pass `sure`. */
+const markersOf = remembered((plaza) =>
+  [...plaza.booths, ...plaza.doubtfulBooths, ...plaza.junctions].map((place, index) => ({
+    ...segmentBetween(toPlane(place), toPlane(place)),
+    plaza,
+    sure: index < plaza.booths.length && !plaza.midway,
+  })),
+);
+
+const indexOf = remembered((tolls) => {
+  const all = [...linked(tolls).plazas.values()].flatMap(markersOf);
+  return { all, near: gridOf(all, LONGEST_INDEXED_STEP_M + WITHIN_M) };
+});
+
+const reaches = (step, marker) => squaredGap(step, marker) <= WITHIN_M * WITHIN_M;
+
+export const passesPlaza = (places, plaza) =>
+  segmentsAlong(places).some((step) => markersOf(plaza).some((marker) => reaches(step, marker)));
+
+/** What the line between two samples passes, in order. At speed, both can be over 60 m from it. */
+export function passesBetween(from, to, tolls) {
+  const { all, near } = indexOf(tolls);
+  const markers = to.step > LONGEST_INDEXED_STEP_M ? all : near(to);
+  if (markers.length === 0) return markers;
+  const step = segmentBetween(from, to);
+  return markers
+    .filter((marker) => reaches(step, marker))
+    .map((marker) => {
+      const along = metresAlong(step, marker);
+      const t = Math.round(from.t + ((to.t - from.t) * along) / (step.length || 1));
+      const { plaza, sure, x, y } = marker;
+      const driven = from.driven + along;
+      return { plaza, sure, x, y, t, driven, count: to.count, heading: headingOf(step) };
+    })
+    .sort((a, b) => a.driven - b.driven);
+}

@@ -1,0 +1,46 @@
+import { alignment, headingOf, spotOn, toPlace } from '../plane.js';
+
+// A trail is one account of a track, kept as its latest mark. A mark is made only where the road
+// changes: `{ before, road, spot, t, arriving, leaving, loose }`, with no road for leaving the lines.
+
+/** A mark part way along a line, where a track begins, ends or strays. */
+export function looseMark(before, { segment, offset, sample }, road) {
+  const spot = spotOn(segment, offset - segment.offset);
+  const heading = headingOf(segment);
+  return { before, road, spot, t: sample.t, arriving: heading, leaving: heading, loose: true };
+}
+
+export const gateMark = (before, spot, t, road) => ({
+  before,
+  road,
+  spot,
+  t,
+  arriving: spot.heading,
+  leaving: spot.heading,
+  loose: false,
+});
+
+/** The lines of an explored way, from the far one back to the first. */
+export const linesOf = (step) => (step ? [step.line, ...linesOf(step.via)] : []);
+
+/** The trail after driving on from the first of these lines through the rest. */
+export function followed(trail, lines, t) {
+  return lines.slice(1).reduce((before, { road, start }, index) => {
+    const arriving = lines[index].end.heading;
+    const isSame = road === lines[index].road && alignment(arriving, start.heading) > 0;
+    return isSame ? before : { ...gateMark(before, start, t, road), arriving };
+  }, trail);
+}
+
+export function ridesOf(trail) {
+  const endOf = ({ spot, t, loose }, heading) => ({ ...toPlace(spot), t, heading, loose });
+  const rides = [];
+  for (let mark = trail; mark?.before; mark = mark.before) {
+    const { before } = mark;
+    if (!mark.road) rides.unshift([]);
+    if (!before.road) continue;
+    const [start, end] = [endOf(before, before.leaving), endOf(mark, mark.arriving)];
+    rides[0].unshift({ road: before.road, start, end });
+  }
+  return rides;
+}

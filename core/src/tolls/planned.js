@@ -1,0 +1,40 @@
+import { passesPlaza } from './booths/passes.js';
+import { priceCrossing } from './fares.js';
+import { headingBetween } from './plane.js';
+import { tripsOfRide } from './rides.js';
+import { joinOpenCrossings } from './seams.js';
+import { crossingOf } from './trips.js';
+
+function ridesOf(stretches) {
+  const rides = [];
+  for (const stretch of stretches) {
+    const last = rides.at(-1)?.at(-1);
+    if (last?.to !== stretch.from) rides.push([{ ...stretch }]);
+    else if (last.road === stretch.road) last.to = stretch.to;
+    else rides.at(-1).push({ ...stretch });
+  }
+  return rides;
+}
+
+/**
+ * The crossings of a planned route. `stretches` are its parts on expressways, as `{ from, to, road }`
+ * with indexes of `points`. An index stands in for the time, so that a plan and a drive are read alike.
+ */
+export function crossingsOfRoute({ points, stretches }, tolls, day) {
+  const endAt = (index, segment) => ({
+    ...points[index],
+    t: index,
+    heading: headingBetween(points[segment], points[segment + 1]),
+  });
+  const runOf = ({ from, to, road }) => ({
+    road,
+    start: endAt(from, from),
+    end: endAt(to, to - 1),
+  });
+  const timePassed = (plaza, from, to) =>
+    passesPlaza(points.slice(from, to + 1), plaza) ? to : undefined;
+  const crossings = ridesOf(stretches)
+    .flatMap((ride) => tripsOfRide(ride.map(runOf), tolls, timePassed))
+    .map((trip) => priceCrossing(crossingOf(trip), tolls, day));
+  return joinOpenCrossings(crossings, tolls, day).map(({ entryAt, exitAt, ...untimed }) => untimed);
+}

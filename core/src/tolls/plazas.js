@@ -1,0 +1,98 @@
+import { metresBetween } from '../basics/geo.js';
+import { ascending, groupBy, sumOf } from '../basics/lists.js';
+import { remembered } from '../basics/remember.js';
+import { apart, toPlane } from './plane.js';
+import { placesOfPlaza } from './tables.js';
+
+function linkSystem(written, ownPlazas, editions) {
+  const plazas = ownPlazas.map((plaza) => ({ ...plaza, neighbours: [] }));
+  const named = (name) => plazas.find((plaza) => plaza.name === name);
+  const { deck, chains, billedApartAt } = written;
+  const system = {
+    ...written,
+    plazas,
+    editions: [...editions].sort((a, b) => ascending(b.effectiveFrom, a.effectiveFrom)),
+    deck: deck && { plaza: named(deck.plaza), over: deck.over.map(named) },
+    billedApartAt: named(billedApartAt),
+  };
+  for (const chain of chains.map((names) => names.map(named))) {
+    chain.forEach((plaza, index) =>
+      plaza.neighbours.push(...[chain[index - 1], chain[index + 1]].filter(Boolean)),
+    );
+  }
+  for (const plaza of plazas) {
+    const { name, neighbours } = plaza;
+    Object.assign(plaza, {
+      system,
+      spots: placesOfPlaza(plaza).map(toPlane),
+      standIn: named(plaza.standIn),
+      alonePaysTo: named(plaza.alonePaysTo),
+      endsRoad: neighbours.length > 0 && !chains.some((each) => each.slice(1, -1).includes(name)),
+    });
+  }
+  return system;
+}
+
+const byId = (items) => new Map(items.map((item) => [item.id, item]));
+
+/** The tables by id, with each name in them replaced by the plaza that it names. */
+export const linked = remembered((tolls) => {
+  const [plazas, editions] = [tolls.plazas, tolls.editions].map((items) =>
+    groupBy(items, ({ expressway }) => expressway),
+  );
+  const systems = tolls.systems.map((system) =>
+    linkSystem(system, plazas.get(system.id), editions.get(system.id) ?? []),
+  );
+  return {
+    systems: byId(systems),
+    plazas: byId(systems.flatMap((system) => system.plazas)),
+    sources: byId(tolls.sources),
+  };
+});
+
+/** The plazas at which a trip on this toll system can begin or end, by name. */
+export const plazasOf = (tolls, expressway) =>
+  tolls.plazas
+    .filter((plaza) => plaza.expressway === expressway && !plaza.midway)
+    .sort((a, b) => ascending(a.name, b.name));
+
+export function nearestPlaza(plazas, place) {
+  const here = toPlane(place);
+  let nearest = { plaza: null, metres: Infinity };
+  for (const plaza of plazas) {
+    if (plaza.midway) continue;
+    for (const spot of plaza.spots) {
+      const metres = apart(spot, here);
+      if (metres < nearest.metres) nearest = { plaza, metres };
+    }
+  }
+  return nearest;
+}
+
+/** A system's plazas as reached from its deck, or from the ground. */
+export const plazasOnLevel = ({ plazas, deck }, isDeck) =>
+  deck
+    ? plazas.filter((plaza) => (isDeck ? !deck.over.includes(plaza) : plaza !== deck.plaza))
+    : plazas;
+
+function walk(from, to, cameFrom) {
+  if (from === to) return [to];
+  for (const next of from.neighbours) {
+    const rest = next !== cameFrom && walk(next, to, from);
+    if (rest) return [from, ...rest];
+  }
+  return null;
+}
+
+const onChain = (plaza) => (plaza.neighbours.length > 0 ? plaza : plaza.standIn);
+
+/** The plazas along the road from one to another of its system, both included. */
+export const plazasBetween = (from, to) => walk(onChain(from), onChain(to));
+
+export function roadMetres(from, to) {
+  const path = [from, ...plazasBetween(from, to).slice(1, -1), to];
+  return sumOf(
+    path.slice(1).map((plaza, index) => [path[index], plaza]),
+    (ends) => metresBetween(...ends),
+  );
+}

@@ -1,0 +1,61 @@
+import { remembered } from '../basics/remember.js';
+import { createPairing } from './booths/pairing.js';
+import { passesBetween } from './booths/passes.js';
+import { createMatcher } from './lines/matcher.js';
+import { networkOf } from './lines/network.js';
+import { apart, toPlace, toPlane } from './plane.js';
+import { linked, nearestPlaza } from './plazas.js';
+import { tripsOfRide } from './rides.js';
+import { billedParts } from './trips.js';
+
+function plannedGates(tolls, plannedCrossings) {
+  const plazas = [...linked(tolls).plazas.values()];
+  const plazaIdAt = remembered((gate) => nearestPlaza(plazas, toPlace(gate)).plaza.id);
+  return (gate, side) =>
+    plannedCrossings.some(
+      (each) => (side === 'start' ? each.entryPlazaId : each.exitPlazaId) === plazaIdAt(gate),
+    );
+}
+
+const overlap = (a, b) =>
+  a.expressway === b.expressway && a.entry.t < b.exit.t && b.entry.t < a.exit.t;
+
+/** Reads the trips of an unbroken stretch of track: along the lines, and by booths where they fail. */
+export function readStretch(firstPoint, tolls, plannedCrossings) {
+  let last = { ...toPlane(firstPoint), t: firstPoint.t, step: 0, driven: 0, count: 0 };
+  const passTimes = new Map();
+  const timePassed = (plaza, from, to) =>
+    passTimes.get(plaza)?.findLast((t) => from <= t && t <= to);
+
+  const [ridden, paired] = [[], []];
+  const byLines = (ride) => tripsOfRide(ride, tolls, timePassed);
+  const byBooths = (trip) => (trip.unseen ? billedParts(trip, timePassed) : []);
+  const pairing = createPairing(last, (trip) => paired.push(...byBooths(trip)));
+  const matcher = createMatcher(networkOf(tolls), {
+    isPlanned: plannedGates(tolls, plannedCrossings),
+    onRide: (ride) => ridden.push(...byLines(ride)),
+  });
+  matcher.take(last, last);
+
+  function take(point) {
+    const { x, y } = toPlane(point);
+    const step = apart(last, { x, y });
+    const sample = { x, y, t: point.t, step, driven: last.driven + step, count: last.count + 1 };
+    for (const pass of passesBetween(last, sample, tolls)) {
+      if (!passTimes.has(pass.plaza)) passTimes.set(pass.plaza, []);
+      passTimes.get(pass.plaza).push(pass.t);
+      pairing.take(pass);
+    }
+    matcher.take(sample, last);
+    last = sample;
+  }
+
+  function trips() {
+    const pairs = [...paired, ...pairing.trips(last).flatMap(byBooths)];
+    const rides = [...ridden, ...matcher.rides().flatMap(byLines)];
+    const unpaired = rides.filter((ride) => !pairs.some((pair) => overlap(pair, ride)));
+    return [...pairs, ...unpaired].sort((a, b) => a.entry.t - b.entry.t);
+  }
+
+  return { take, trips };
+}

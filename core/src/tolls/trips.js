@@ -1,0 +1,36 @@
+import { roundTo } from '../basics/numbers.js';
+import { plazasBetween } from './plazas.js';
+
+// A trip is `{ expressway, entry, exit, reason? }`, and each end `{ plaza, t, open? }`.
+
+/** Where and which way the car was going at an end that is at no plaza. The seam rule reads it. */
+export const openAt = ({ lat, lng, heading }) => ({
+  lat: roundTo(lat, 5),
+  lng: roundTo(lng, 5),
+  heading: Math.round(heading + 360) % 360,
+});
+
+/** The trip as its system bills it: in two, where it passes a plaza at which one fare ends. */
+export function billedParts(trip, timePassed) {
+  const { entry, exit } = trip;
+  const plaza = entry.plaza?.system.billedApartAt;
+  if (!plaza || !plazasBetween(entry.plaza, exit.plaza).slice(1, -1).includes(plaza)) return [trip];
+  const t = timePassed(plaza, entry.t, exit.t) ?? Math.round((entry.t + exit.t) / 2);
+  return [
+    { ...trip, exit: { plaza, t } },
+    { ...trip, entry: { plaza, t } },
+  ];
+}
+
+/** The trip as a crossing that is yet to be priced. */
+export const crossingOf = ({ expressway, entry, exit, reason }) => ({
+  id: `${entry.plaza?.id ?? 'road'}-${Math.round(entry.t).toString(36)}`,
+  expressway,
+  entryPlazaId: entry.plaza?.id ?? null,
+  exitPlazaId: exit.plaza?.id ?? null,
+  entryAt: entry.t,
+  exitAt: exit.t,
+  ...(entry.open && { openEntry: entry.open }),
+  ...(exit.open && { openExit: exit.open }),
+  ...(reason && { reason }),
+});

@@ -1,0 +1,9 @@
+import { TOLLS_VERSION } from '@fueltoll/core';
+import text from '../i18n';
+import client from './client';
+
+export async function fetchTolls() {
+  const { data } = await client.get('/tolls');
+  if (data.version !== TOLLS_VERSION) throw new Error(text.tolls.unreadable);
+  return data;
+}
