@@ -52,7 +52,7 @@ function borrowedFare(entry, exit, day) {
 function fareBetween(entry, exit, day) {
   if (!entry || entry.system !== exit?.system) return null;
   return (
-    rowBetween(entry, exit, day) ?? summedFare(entry, exit, day) ?? borrowedFare(entry, exit, day)
+    rowBetween(entry, exit, day) ?? borrowedFare(entry, exit, day) ?? summedFare(entry, exit, day)
   );
 }
 

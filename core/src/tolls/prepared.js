@@ -4,7 +4,7 @@ import { detectCrossings } from './detect.js';
 import { doubtOf, priceCrossing } from './fares.js';
 import { headingBetween } from './plane.js';
 import { linked, nearestPlaza, plazasOnLevel } from './plazas.js';
-import { crossingOf, openAt } from './trips.js';
+import { crossingOf, openAt, withinOnePlaza } from './trips.js';
 
 const HEADING_OVER_M = 300;
 
@@ -40,9 +40,9 @@ export function prepareCrossings(points, tolls, options) {
     const entry =
       entryAt < points[first].t ? cutAt(first) : { plaza: from, t: entryAt, open: openEntry };
     const exit = points[last].t < exitAt ? cutAt(last) : { plaza: to, t: exitAt, open: openExit };
-    if (system && entry.plaza === exit.plaza && !entry.plaza.alonePaysTo) return [];
-    const piece = crossingOf({ expressway, entry, exit, reason: doubtOf(crossing) });
-    return priceCrossing(piece, tolls, philippineDay(points[0].t));
+    const trip = { expressway, entry, exit, reason: doubtOf(crossing) };
+    const piece = system && entry.plaza === exit.plaza ? withinOnePlaza(trip) : trip;
+    return piece ? priceCrossing(crossingOf(piece), tolls, philippineDay(points[0].t)) : [];
   }
 
   return (first, last) =>

@@ -1,7 +1,7 @@
 import { metresBetween } from '../basics/geo.js';
 import { alignment } from './plane.js';
 import { linked, nearestPlaza, plazasOnLevel } from './plazas.js';
-import { billedParts, openAt } from './trips.js';
+import { billedParts, openAt, withinOnePlaza } from './trips.js';
 
 // A ride is one unbroken stay on expressways, planned or recorded, as runs `{ road, start, end }`.
 // A road is `{ expressway, deck }`, and a ramp has neither. An end is `{ lat, lng, t, heading }`,
@@ -60,14 +60,16 @@ export function tripsOfRide(runs, tolls, timePassed) {
       { main: runs[last], ramp: rampAt(last + 1), side: 'end', isChange: index < spans.length - 1 },
     ].map((end) => endOf(end, system, timePassed));
     const passed = (plaza) => timePassed(plaza, ends[0].t, ends[1].t) != null;
-    const { plaza } = ends[0];
-    if (plaza !== ends[1].plaza) {
-      // No plaza lies beyond a road's last barrier, so passing that settles the end.
-      for (const end of ends) end.open &&= !(end.plaza.endsRoad && passed(end.plaza)) && end.open;
-    } else if (system) {
+    const trip = { expressway, entry: ends[0], exit: ends[1] };
+    if (!system) return trip;
+    if (ends[0].plaza === ends[1].plaza) {
+      const { plaza } = ends[0];
       const isLong = metresBetween(runs[first].start, runs[last].end) > LONGEST_FREE_M;
-      if (!plaza.alonePaysTo || !(isLong || passed(plaza))) return [];
+      return ((passed(plaza) || (isLong && plaza.alonePaysTo)) && withinOnePlaza(trip)) || [];
     }
-    return billedParts({ expressway, entry: ends[0], exit: ends[1] }, timePassed);
+    // No plaza lies beyond a road's last barrier, so passing that settles the end.
+    for (const end of ends)
+      if (end.open && end.plaza.endsRoad && passed(end.plaza)) end.open = false;
+    return billedParts(trip, timePassed);
   });
 }

@@ -1,4 +1,5 @@
 import { roundTo } from '../basics/numbers.js';
+import { alignment, headingBetween } from './plane.js';
 import { plazasBetween } from './plazas.js';
 
 // A trip is `{ expressway, entry, exit, reason? }`, and each end `{ plaza, t, open? }`.
@@ -9,6 +10,20 @@ export const openAt = ({ lat, lng, heading }) => ({
   lng: roundTo(lng, 5),
   heading: Math.round(heading + 360) % 360,
 });
+
+/**
+ * A trip with one plaza nearest to both ends, or null if nothing is owed. Outside a flat zone, a car
+ * that is still on the road must go on to the next plaza, or have come from the one before.
+ */
+export function withinOnePlaza(trip) {
+  const { plaza } = trip.entry;
+  if (plaza.alonePaysTo) return trip;
+  const [side, sign] = trip.exit.open ? ['exit', 1] : ['entry', -1];
+  const { open } = trip[side];
+  const liesThatWay = (next) => sign * alignment(open.heading, headingBetween(plaza, next)) > 0;
+  const next = !trip.entry.open !== !trip.exit.open && plaza.neighbours.find(liesThatWay);
+  return next ? { ...trip, [side]: { ...trip[side], plaza: next } } : null;
+}
 
 /** The trip as its system bills it: in two, where it passes a plaza at which one fare ends. */
 export function billedParts(trip, timePassed) {

@@ -59,7 +59,10 @@ async function searchChoices(map, ends, day) {
       searchOtherLevel(map, ends, fastest),
     ]);
     const tollFree = [...priced(untolled), ...alternates].filter(isTollFree).sort(byMinutes);
-    const otherFare = priced(otherLevel).filter((leg) => !haveSameTolls(leg, fastest));
+    // More crossings would mean leaving the expressway only to join it again on the other level.
+    const otherFare = priced(otherLevel).filter(
+      (leg) => !haveSameTolls(leg, fastest) && leg.crossings.length <= fastest.crossings.length,
+    );
     chosen.push(...tollFree.slice(0, 1), ...otherFare);
   }
   for (const leg of alternates)

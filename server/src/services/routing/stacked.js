@@ -1,4 +1,5 @@
-import { metresBetween, sumOf } from '#core';
+import { metresBetween, plazaIdOf, sumOf } from '#core';
+import { loadTollTables } from '../tolls/tables.js';
 import { agreement, metresFrom, middleOf, segmentsOf, shareAlong } from './lines.js';
 
 // The Skyway and the road beneath it cost different fares, but the engine seldom offers both: they
@@ -6,6 +7,7 @@ import { agreement, metresFrom, middleOf, segmentsOf, shareAlong } from './lines
 
 const SIDE_BY_SIDE_M = 35;
 const SHORTEST_STACK_M = 3000;
+const FARES_PART_WITHIN_M = 1200;
 /** On a trip forty times as long as the stack, the deck is no longer a choice of route. */
 const LEAST_SHARE_OF_LEG = 1 / 40;
 
@@ -39,11 +41,24 @@ function stackOf(way, map) {
   return stacks.get(way);
 }
 
-/** A point on the other level, half way along the part of a leg where expressways are stacked. */
+/** The level decides the fare only between a deck's own plaza and the next. */
+function whereFaresPart() {
+  const { systems, plazas } = loadTollTables();
+  return systems.flatMap(({ id, deck, chains }) => {
+    const plazaOf = (name) => plazas.find((plaza) => plaza.id === plazaIdOf(id, name));
+    return chains
+      .filter(([first]) => first === deck?.plaza)
+      .map((names) => middleOf(names.map(plazaOf)));
+  });
+}
+
+/** A point on the other level of a leg's stacked expressways, where it would cost another fare. */
 export function pointOnOtherLevel(leg, map) {
   const stacked = leg.stretches.flatMap(({ way }) => stackOf(way, map));
   const metres = sumOf(stacked, (part) => part.metres);
   if (metres < Math.max(SHORTEST_STACK_M, 1000 * leg.km * LEAST_SHARE_OF_LEG)) return null;
-  let passed = 0;
-  return stacked.find((part) => (passed += part.metres) >= metres / 2).otherLevel;
+  const partings = whereFaresPart();
+  return stacked
+    .map(({ otherLevel }) => otherLevel)
+    .find((point) => partings.some((place) => metresBetween(place, point) < FARES_PART_WITHIN_M));
 }
