@@ -6,3 +6,12 @@ export { createRecorder, isPaused, recordedMs, stillDrivingAt } from './recorder
 export { driveSchema, LONGEST_DRIVE_NOTE, MOST_SPLIT_ROWS, MOST_TRACK_POINTS } from './schemas.js';
 export { settleDrive, splitDrive } from './settle.js';
 export { defaultSplitLabel } from './split.js';
+export {
+  correctCrossing,
+  putBackCrossing,
+  removeCrossing,
+  statedCrossing,
+} from './correctTolls.js';
+export { createDrive } from './create.js';
+export { followTrack } from './follow.js';
+export { repriceDrive, undoReprice } from './reprice.js';

@@ -1,3 +1,10 @@
-export { likelyMerges, mergeRefusal } from './mergeRules.js';
 export { readClock, writeClock } from './clock.js';
+export { cropDrive, restoreFullDrive } from './crop.js';
+export { areHalves, cutDrive, rejoinHalves } from './cut.js';
+export { canUndo, discardTrimmed, holdsTrimmedPoints } from './history.js';
+export { readGpxTrack, unrecordedDrives } from './importGpx.js';
+export { mergeDrives, missingKmForm, previewMerge, readMissingKm, unmergeDrive } from './merge.js';
+export { likelyMerges, mergeRefusal } from './mergeRules.js';
+export { LARGEST_GPX_BYTES } from './readGpx.js';
 export { closerView, roomFor, surveyTrack } from './survey.js';
+export { canTrim, prepareTrim } from './trim.js';

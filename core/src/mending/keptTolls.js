@@ -67,6 +67,9 @@ export function prepareTolls(drive, tolls, { isListed }) {
       read ??= findBetween(first, last);
       const pieces = read
         .filter((each) => isPieceOf(each, whole))
+        .filter(
+          ({ expressway }) => isCorrected(whole) || expressway === (whole.expressway ?? expressway),
+        )
         .map((each) => pieceOf(whole, each, kept));
       if (pieces.length === 0) return outcome('dropped', []);
       return outcome(isSameToll(pieces[0], whole) ? unchanged : 'cut', pieces);

@@ -1,2 +1,3 @@
 export { acceptFixes } from './accept.js';
 export { cumulativeKm, drivenMs, trackDistanceKm } from './distance.js';
+export { simulateDrive } from './simulate.js';

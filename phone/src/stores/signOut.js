@@ -1,12 +1,17 @@
 import text from '../i18n';
 import { isOnline } from './connection';
 import { ask } from './questions';
+import { claimRecording, endDrive } from './recording';
 import { currentReplica } from './records';
 import { signOut } from './session';
 import { syncNow } from './sync';
 
 /** The account's data leaves the device with it, unless some of it has yet to reach the server. */
 export async function signOutSafely() {
+  if (await claimRecording()) {
+    if (!(await ask(text.drive.signOut))) return;
+    await endDrive();
+  }
   if (isOnline()) await syncNow();
   const unsynced = Object.keys(await currentReplica().queue()).length;
   const { plain, withUnsynced } = text.settings.signOut;

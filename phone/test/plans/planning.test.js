@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BAGUIO, routeOf, TARLAC } from '../../../core/test/support/routes';
+import { BAGUIO, EXPRESSWAY, routeOf, TARLAC } from '../../../core/test/support/routes';
 import { currentPlace } from '../../src/services/location';
+import { startDrive } from '../../src/stores/recording';
 import { getRecords, saveRecord } from '../../src/stores/records';
 import { setSetting } from '../../src/stores/settings';
 import { signInAfresh } from '../support/account';
@@ -18,6 +19,10 @@ import {
 } from '../support/plans';
 
 jest.mock('../../src/services/location');
+jest.mock('../../src/stores/recording', () => ({
+  ...jest.requireActual('../../src/stores/recording'),
+  startDrive: jest.fn(),
+}));
 
 async function openWith(vehicle, routes) {
   const server = await signInAfresh();
@@ -145,5 +150,16 @@ test('planning the next trip does not overwrite the one just pinned', async () =
   expect(getRecords('plan')).toMatchObject([
     { dest: BAGUIO, pinned: true, vehicleId: 'vios', lastTotal: 2181 },
     { dest: TARLAC, name: 'Halfway' },
+  ]);
+});
+
+test('a drive started from a plan takes its vehicle, passengers and tolls', async () => {
+  await openWith(VIOS);
+  await planToBaguio();
+  await press('More passengers');
+  await press('Start this drive');
+  await act(async () => {});
+  expect(startDrive.mock.calls).toMatchObject([
+    [{ vehicle: VIOS, passengers: 2, plannedCrossings: EXPRESSWAY.crossings }],
   ]);
 });

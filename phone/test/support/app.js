@@ -6,6 +6,8 @@ import { navigationRef } from '../../src/navigation/navigate';
 /** Renders the whole app for the account of `signInAfresh`, and goes to a screen if one is named. */
 export async function openApp(name, params) {
   render(<App />);
+  // The watchers read storage as they mount.
+  await act(async () => {});
   await screen.findByRole('tab', { name: 'Home' });
   if (name) await act(async () => navigationRef.navigate(name, params));
 }

@@ -1,4 +1,5 @@
 export default {
+  sample: 'Sample account: its vehicles, fills and drives are made up.',
   thisWeek: 'This week’s spend',
   noDrives: 'No drives yet this week.',
   atLeast: 'some costs are unknown',

@@ -22,9 +22,9 @@ function trade({ against, pesos: extra, minutes }) {
   return gap ? `${gap} than the ${against}` : `As quick as the ${against}`;
 }
 
-function briefToll({ expressway, fare, basis }) {
-  if (fare == null) return `${expressway} fare unknown`;
-  return `${expressway} ${shortPesos(fare)}${basis === 'estimated' ? ' (estimated)' : ''}`;
+function briefToll({ expresswayName, fare, basis }) {
+  if (fare == null) return `${expresswayName} fare unknown`;
+  return `${expresswayName} ${shortPesos(fare)}${basis === 'estimated' ? ' (estimated)' : ''}`;
 }
 
 const PARTS = {

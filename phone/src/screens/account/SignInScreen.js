@@ -5,6 +5,7 @@ import Page from '../../components/Page';
 import text from '../../i18n';
 import { useOnline } from '../../stores/connection';
 import { useSession } from '../../stores/session';
+import SignedOutNotice from '../drive/SignedOutNotice';
 import SourcesLink from '../sources/SourcesLink';
 import EmailSignIn from './EmailSignIn';
 import GoogleButton from './GoogleButton';
@@ -26,6 +27,7 @@ export default function SignInScreen({ route, navigation }) {
       }
     >
       {notice && <Notice message={notice} />}
+      <SignedOutNotice />
       {!online && <Notice tone="caution" message={text.account.offline} />}
       {token ? <LinkArrival key={token} token={token} /> : null}
       <EmailSignIn quiet={Boolean(token)} />

@@ -1,5 +1,6 @@
 import { Image, StyleSheet } from 'react-native';
 import mark from '../../../public/icon-192.png';
+import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import text from '../../i18n';
 import { useSettings } from '../../stores/settings';
@@ -13,12 +14,13 @@ import WeekPanel from './WeekPanel';
 
 export default function HomeScreen() {
   const vehicle = useDefaultVehicle();
-  const { digestOn } = useSettings();
+  const { digestOn, isSample } = useSettings();
   return (
     <Page
       title={text.common.appName}
       mark={<Image aria-hidden source={mark} style={styles.mark} />}
     >
+      {isSample && <Notice message={text.home.sample} />}
       {vehicle ? <WeekPanel /> : <FirstVehicle />}
       <PinnedPlans />
       {digestOn && <DigestCard />}

@@ -6,6 +6,7 @@ import useDriveNames from '../../hooks/useDriveNames';
 import useSelection from '../../hooks/useSelection';
 import useTrips from '../../hooks/useTrips';
 import text from '../../i18n';
+import ImportGpx from '../mending/ImportGpx';
 import ExportActions from '../reports/ExportActions';
 import LikelyMerge from './LikelyMerge';
 import NoTrips from './NoTrips';
@@ -31,6 +32,7 @@ export default function TripsScreen({ navigation }) {
       footer={chosen && <SelectionBar chosen={chosen} onMerge={merge} />}
       data={drives}
       ListEmptyComponent={<NoTrips {...trips} />}
+      ListFooterComponent={ImportGpx}
       renderItem={({ item }) => (
         <Stack gap="sm">
           {likely.has(item) && <LikelyMerge parts={likely.get(item)} onMerge={merge} />}

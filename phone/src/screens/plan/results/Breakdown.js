@@ -2,6 +2,7 @@ import { legsOf } from '@fueltoll/core';
 import Card from '../../../components/Card';
 import EnergyLines from '../../../components/EnergyLines';
 import FigureLine from '../../../components/FigureLine';
+import TollLines from '../../../components/tolls/TollLines';
 import text from '../../../i18n';
 
 const words = text.plan.breakdown;
@@ -26,6 +27,7 @@ export default function Breakdown({ plan, option }) {
       )}
       <Card title={words.title}>
         <EnergyLines energy={option.energy} />
+        <TollLines crossings={option.route.crossings} />
         {hasFerry && <FigureLine {...words.ferry(ferryKm)} figure={text.common.notPriced} />}
         <FigureLine
           strong

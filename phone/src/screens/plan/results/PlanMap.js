@@ -1,10 +1,13 @@
 import { placeNames, pointsOfPolyline, tripTitle } from '@fueltoll/core';
 import { useMemo } from 'react';
 import RouteMap from '../../../components/map/RouteMap';
+import { tollMarkers } from '../../../components/tolls/tollMarkers';
 import text from '../../../i18n';
+import { useTolls } from '../../../stores/tolls';
 import { tripPlaces } from '../tripPlaces';
 
 export default function PlanMap({ plan, routes, chosen }) {
+  const plazas = tollMarkers(chosen.crossings, useTolls());
   const shapes = useMemo(() => routes.map(({ polyline }) => pointsOfPolyline(polyline)), [routes]);
   const lines = routes.map((route, id) => ({
     id,
@@ -21,7 +24,7 @@ export default function PlanMap({ plan, routes, chosen }) {
       label={text.plan.map(tripTitle(plan), routes.length)}
       height={280}
       lines={lines}
-      markers={ends}
+      markers={[...plazas, ...ends]}
     />
   );
 }

@@ -1,11 +1,14 @@
+import Button from '../../../components/Button';
 import TotalPanel from '../../../components/TotalPanel';
+import useStartDrive from '../../../hooks/useStartDrive';
 import text from '../../../i18n';
 
 const words = text.plan.total;
 
 export default function PlanTotal({ editor: { plan, estimate }, leadWithShare }) {
+  const start = useStartDrive();
   const { passengers } = plan;
-  const { chosen, vehicle } = estimate;
+  const { chosen, vehicle, typed } = estimate;
   const asShare = leadWithShare && passengers > 1;
   const details = [
     passengers > 1 &&
@@ -21,6 +24,17 @@ export default function PlanTotal({ editor: { plan, estimate }, leadWithShare })
       label={asShare ? words.share : words.whole}
       amount={text.plan.amount(asShare ? chosen.perPassenger : chosen.total, chosen.incomplete)}
       detail={details.filter(Boolean).join('\n')}
-    ></TotalPanel>
+    >
+      {vehicle.id && (
+        <Button
+          kind="panel"
+          icon="play"
+          title={words.startDrive}
+          onPress={() =>
+            start({ vehicle, passengers, typed, plannedCrossings: chosen.route.crossings })
+          }
+        />
+      )}
+    </TotalPanel>
   );
 }
