@@ -10,7 +10,7 @@ import { crossingOf } from './trips.js';
 
 /** Points are read about 60 m apart: nearer ones add work, and repeat the same error. */
 const SAMPLE_DEGREES = 60 / METRES_PER_DEGREE;
-const SAMPLES_PER_UPDATE = 4;
+const UPDATE_MS = 5000;
 /** A break that the car did not move in hides no road. */
 const UNMOVED_M = 30;
 
@@ -18,15 +18,15 @@ const UNMOVED_M = 30;
 const isCredible = ({ reason, fare }) => reason !== 'booth' || fare !== null;
 
 /**
- * Reads a track point by point, at a cost that does not grow with it. `crossings()` may lag a few
- * hundred metres behind; `finish()` gives those of the whole track.
+ * Reads a track point by point, at a cost that does not grow with it. `crossings()` may be five
+ * seconds behind; `finish()` gives those of the whole track.
  */
 export function createCrossingReader(tolls, options) {
   const planned = options?.plannedCrossings ?? [];
   const earlier = [];
   let day, stretch, sampled, latest;
   let shown = [];
-  let unshown = 0;
+  let shownAt = -Infinity;
 
   const priced = remembered((trip) =>
     priceCrossing(crossingOf(withLevel(trip, planned)), tolls, day),
@@ -35,7 +35,6 @@ export function createCrossingReader(tolls, options) {
   function sample(point) {
     stretch.take(point);
     sampled = point;
-    unshown += 1;
   }
 
   function endStretch() {
@@ -62,7 +61,7 @@ export function createCrossingReader(tolls, options) {
   function update() {
     const trips = [...earlier, ...(stretch?.trips() ?? [])];
     shown = joinOpenCrossings(trips.map(priced).filter(isCredible), tolls, day);
-    unshown = 0;
+    shownAt = latest?.t;
     return shown;
   }
 
@@ -71,7 +70,7 @@ export function createCrossingReader(tolls, options) {
     return update();
   }
 
-  return { push, crossings: () => (unshown < SAMPLES_PER_UPDATE ? shown : update()), finish };
+  return { push, crossings: () => (latest?.t - shownAt >= UPDATE_MS ? update() : shown), finish };
 }
 
 /** A track's crossings, priced on its date. `plannedCrossings` settle a doubt about stacked roads. */

@@ -1,12 +1,14 @@
 import { metresAlong, squaredGap } from '../plane.js';
-import { ON_LINE_M, UNKNOWN_STREET_M } from './network.js';
+import { REACH_M } from './network.js';
 
 /** Over a longer step, the line between two samples no longer shows which way the car faces. */
 const LONGEST_STRAIGHT_STEP_M = 300;
 
-/** The nearest spot on each line that the car may be on. `gap` is in square metres. */
-export function spotsNear(network, sample, previous) {
-  const segments = network.linesNear(sample);
+/**
+ * The nearest spot on each line or street of these segments that the car may be on. `aside` is how
+ * far the sample lies to its right, and `gap` the square of its whole distance.
+ */
+export function spotsOn(segments, sample, previous) {
   const spots = [];
   const isStraight = sample.step < LONGEST_STRAIGHT_STEP_M;
   const east = isStraight ? sample.x - previous.x : 0;
@@ -19,25 +21,15 @@ export function spotsNear(network, sample, previous) {
     if (line.road.expressway && segment.east * east + segment.north * north < 0) continue;
     const along = metresAlong(segment, sample);
     const gap = squaredGap(segment, sample, along);
-    if (gap > ON_LINE_M * ON_LINE_M) continue;
+    if (gap > REACH_M * REACH_M) continue;
     if (last?.line === line) {
       if (last.gap <= gap) continue;
       spots.pop();
     }
     const offset = segment.offset + along;
-    last = { line, segment, offset, gap, sample, cost: Infinity, trail: null };
+    const aside = (sample.x - segment.x) * segment.north - (sample.y - segment.y) * segment.east;
+    last = { line, segment, offset, aside, gap, sample, cost: Infinity, trail: null };
     spots.push(last);
   }
   return spots;
-}
-
-/** In square metres. */
-export function gapToStreet(network, sample) {
-  const segments = network.streetsNear(sample);
-  let least = UNKNOWN_STREET_M * UNKNOWN_STREET_M;
-  for (let index = 0; index < segments.length; index += 1) {
-    const gap = squaredGap(segments[index], sample);
-    if (gap < least) least = gap;
-  }
-  return least;
 }

@@ -4,9 +4,7 @@ import { remembered } from '../../basics/remember.js';
 import { gridOf, headingOf, segmentsAlong, spotOn } from '../plane.js';
 
 /** Five times the error of a poor fix. */
-export const ON_LINE_M = 75;
-/** A car that is on no line counts as this far from a street, where none is known to be nearer. */
-export const UNKNOWN_STREET_M = 35;
+export const REACH_M = 75;
 
 const segmentsOf = (path) =>
   segmentsAlong(polyline.decode(path).map(([lat, lng]) => ({ lat, lng })));
@@ -56,10 +54,15 @@ export const networkOf = remembered((tolls) => {
   );
   const leaving = groupBy(lines, ({ from }) => from);
   const arriving = groupBy(lines, ({ to }) => to);
-  const segments = lines.flatMap((line) => line.segments);
+  const streets = tolls.streets.map((path) => readLine({ path }, {}, gates));
+  const gridFor = (all) =>
+    gridOf(
+      all.flatMap(({ segments }) => segments),
+      REACH_M,
+    );
   return {
-    linesNear: gridOf(segments, ON_LINE_M),
-    streetsNear: gridOf(tolls.streets.flatMap(segmentsOf), UNKNOWN_STREET_M),
+    linesNear: gridFor(lines),
+    streetsNear: gridFor(streets),
     ahead: explorer((line) => leaving.get(line.to) ?? []),
     behind: explorer((line) => arriving.get(line.from) ?? []),
   };

@@ -1,0 +1,60 @@
+// What speaks against an account of a track, as the negative logarithm of its likelihood.
+
+export const COST = {
+  gate: 2.5,
+  plannedGate: 0,
+  /** A track that begins or ends on a line. */
+  tip: 4,
+  /** Joining or leaving where the map has no ramp. */
+  stray: 16,
+  /** Each step on a street beside a line: most cars there soon turn away. */
+  street: 0.04,
+  changeOfStreet: 2.5,
+  /** Each step on no known road. */
+  elsewhere: 1.5,
+  /** Each step that is taken as a false position. */
+  wildFix: 5,
+};
+
+const DETOUR_COST_PER_M = 0.015;
+/** In square metres: a poor receiver's slow error, its jitter, and the gap past which doubt grows. */
+const WANDER = 15 * 15;
+const JITTER = 4 * 4;
+const FAR = 30 * 30;
+const WANDER_MS = 30_000;
+/** Round a bend any error fits, which would otherwise favour the account with the most bends. */
+const BEND_COST = 0.8;
+const USUAL_STEP_M = 60;
+const LONGEST_TELLING_STEP_M = 300;
+
+/** How many usual steps a sample stands for. */
+export const weightOf = ({ step }) =>
+  (step < LONGEST_TELLING_STEP_M ? step : LONGEST_TELLING_STEP_M) / USUAL_STEP_M;
+
+/** For a way along the roads that is longer or shorter than the step between its samples. */
+export const detourCost = (driven, step) =>
+  DETOUR_COST_PER_M *
+  Math.abs(driven - step) *
+  (step > LONGEST_TELLING_STEP_M ? LONGEST_TELLING_STEP_M / step : 1);
+
+/**
+ * A receiver's error wanders slowly, so lying 20 m to one side says little if the sample before did
+ * too. What tells a carriageway from the service road beside it is the track's shape.
+ */
+export function fitCost(from, spot) {
+  const { segment, aside, gap } = spot;
+  const parallel = from.segment
+    ? from.segment.east * segment.east + from.segment.north * segment.north
+    : 0;
+  const kept = parallel && parallel * Math.exp((from.sample.t - spot.sample.t) / WANDER_MS);
+  const surprise = aside - kept * from.aside;
+  const variance = WANDER * (1 - kept * kept) + JITTER;
+  const pastTheEnd = gap - aside * aside;
+  const far = gap > FAR ? (gap - FAR) / (2 * FAR) : 0;
+  return (
+    (surprise * surprise) / (2 * variance) +
+    pastTheEnd / (2 * WANDER) +
+    far +
+    BEND_COST * (1 - parallel * parallel)
+  );
+}
