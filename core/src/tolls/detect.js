@@ -8,24 +8,27 @@ import { joinOpenCrossings } from './seams.js';
 import { readStretch } from './stretch.js';
 import { crossingOf } from './trips.js';
 
-/** Points are read about 60 m apart: nearer ones add work, and repeat the same error. */
-const SAMPLE_DEGREES = 60 / METRES_PER_DEGREE;
-const UPDATE_MS = 5000;
+/** Points are read this far apart: nearer ones add work, and repeat the same error. */
+const SAMPLE_M = { usual: 60, plainRoad: 180 };
+const UPDATE_MS = 30_000;
 /** A break that the car did not move in hides no road. */
 const UNMOVED_M = 30;
+
+const squareDegrees = (metres) => (metres / METRES_PER_DEGREE) ** 2;
 
 /** Booths that are in doubt, and have no fare between them, are no sign of a trip. */
 const isCredible = ({ reason, fare }) => reason !== 'booth' || fare !== null;
 
 /**
- * Reads a track point by point, at a cost that does not grow with it. `crossings()` may be five
- * seconds behind; `finish()` gives those of the whole track.
+ * Reads a track point by point, at a cost that does not grow with it. `crossings()` may be half
+ * a minute behind, but not on a booth; `finish()` gives those of the whole track.
  */
 export function createCrossingReader(tolls, options) {
   const planned = options?.plannedCrossings ?? [];
   const earlier = [];
   let day, stretch, sampled, latest;
   let shown = [];
+  let nextSample = squareDegrees(SAMPLE_M.usual);
   let shownAt = -Infinity;
 
   const priced = remembered((trip) =>
@@ -33,8 +36,10 @@ export function createCrossingReader(tolls, options) {
   );
 
   function sample(point) {
-    stretch.take(point);
+    const passedBooth = stretch.take(point);
+    if (passedBooth) shownAt = -Infinity;
     sampled = point;
+    nextSample = squareDegrees(stretch.isPlain() ? SAMPLE_M.plainRoad : SAMPLE_M.usual);
   }
 
   function endStretch() {
@@ -50,7 +55,7 @@ export function createCrossingReader(tolls, options) {
     if (stretch) {
       const north = point.lat - sampled.lat;
       const east = point.lng - sampled.lng;
-      if (north * north + east * east >= SAMPLE_DEGREES * SAMPLE_DEGREES) sample(point);
+      if (north * north + east * east >= nextSample) sample(point);
     } else {
       day ??= philippineDay(point.t);
       stretch = readStretch(point, tolls, planned);

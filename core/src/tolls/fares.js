@@ -38,15 +38,13 @@ function summedFare(entry, exit, day) {
 }
 
 function borrowedFare(entry, exit, day) {
-  const pairs = [
-    [entry.standIn, exit],
-    [entry, exit.standIn],
-    [entry.standIn, exit.standIn],
-  ];
-  const row = (entry === exit ? [[entry, entry.alonePaysTo]] : pairs)
-    .map(([from, to]) => from && to && rowBetween(from, to, day))
-    .find(Boolean);
-  return row && { ...row, reason: entry === exit ? 'flat' : 'standIn' };
+  for (const to of [exit, exit.standIn].filter(Boolean)) {
+    for (const from of [entry, entry.standIn].filter(Boolean)) {
+      const row = rowBetween(from, from === to ? (to.alonePaysTo ?? to) : to, day);
+      if (row) return { ...row, reason: from === to ? 'flat' : 'standIn' };
+    }
+  }
+  return null;
 }
 
 function fareBetween(entry, exit, day) {

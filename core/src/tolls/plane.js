@@ -15,7 +15,7 @@ export const toPlace = ({ x, y }) => ({
   lng: x / METRES_PER_DEGREE_EAST,
 });
 
-export const apart = (a, b) => Math.hypot(b.x - a.x, b.y - a.y);
+export const apart = (a, b) => Math.sqrt((b.x - a.x) * (b.x - a.x) + (b.y - a.y) * (b.y - a.y));
 
 /** `east` and `north` are its direction, as a vector of length one. */
 export function segmentBetween(from, to) {

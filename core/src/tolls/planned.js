@@ -1,7 +1,7 @@
 import { passesPlaza } from './booths/passes.js';
 import { priceCrossing } from './fares.js';
 import { headingBetween } from './plane.js';
-import { tripsOfRide } from './rides.js';
+import { rideReader } from './rides.js';
 import { joinOpenCrossings } from './seams.js';
 import { crossingOf } from './trips.js';
 
@@ -34,7 +34,8 @@ export function crossingsOfRoute({ points, stretches }, tolls, day) {
   const timePassed = (plaza, from, to) =>
     passesPlaza(points.slice(from, to + 1), plaza) ? to : undefined;
   const crossings = ridesOf(stretches)
-    .flatMap((ride) => tripsOfRide(ride.map(runOf), tolls, timePassed))
+    .map((ride) => ride.map(runOf))
+    .flatMap(rideReader(tolls, timePassed))
     .map((trip) => priceCrossing(crossingOf(trip), tolls, day));
   return joinOpenCrossings(crossings, tolls, day).map(({ entryAt, exitAt, ...untimed }) => untimed);
 }

@@ -46,30 +46,42 @@ function endOf({ main, ramp, side, isChange }, system, timePassed) {
   return { plaza, t, open: !isAtPlaza && open };
 }
 
+function tripsBetween([from, to], system, timePassed) {
+  const [entry, exit] = [from, to].map((end) => endOf(end, system, timePassed));
+  const trip = { expressway: from.main.road.expressway, entry, exit };
+  if (!system) return [trip];
+  const passed = ({ plaza }) => timePassed(plaza, entry.t, exit.t) != null;
+  if (entry.plaza === exit.plaza) {
+    const isLong = metresBetween(from.main.start, to.main.end) > LONGEST_FREE_M;
+    const owes = passed(entry) || (isLong && entry.plaza.alonePaysTo && !entry.open && !exit.open);
+    return (owes && withinOnePlaza(trip)) || [];
+  }
+  // No plaza lies beyond a road's last barrier, so passing that settles the end.
+  for (const end of [entry, exit])
+    if (end.open && end.plaza.endsRoad && passed(end)) end.open = false;
+  return billedParts(trip, timePassed);
+}
+
 /**
- * The trips that a ride pays for. `timePassed(plaza, from, to)` says when, between those times, the
- * car was within reach of the plaza's booths.
+ * Makes a function that gives the trips that a ride pays for. `timePassed(plaza, from, to)` says when,
+ * between those times, the car was within reach of the plaza's booths.
  */
-export function tripsOfRide(runs, tolls, timePassed) {
-  const rampAt = (index) => (runs[index]?.road.expressway ? undefined : runs[index]);
-  return spansOf(runs).flatMap(({ first, last }, index, spans) => {
-    const { expressway } = runs[first].road;
-    const system = linked(tolls).systems.get(expressway);
-    const ends = [
-      { main: runs[first], ramp: rampAt(first - 1), side: 'start', isChange: index > 0 },
-      { main: runs[last], ramp: rampAt(last + 1), side: 'end', isChange: index < spans.length - 1 },
-    ].map((end) => endOf(end, system, timePassed));
-    const passed = (plaza) => timePassed(plaza, ends[0].t, ends[1].t) != null;
-    const trip = { expressway, entry: ends[0], exit: ends[1] };
-    if (!system) return trip;
-    if (ends[0].plaza === ends[1].plaza) {
-      const { plaza } = ends[0];
-      const isLong = metresBetween(runs[first].start, runs[last].end) > LONGEST_FREE_M;
-      return ((passed(plaza) || (isLong && plaza.alonePaysTo)) && withinOnePlaza(trip)) || [];
-    }
-    // No plaza lies beyond a road's last barrier, so passing that settles the end.
-    for (const end of ends)
-      if (end.open && end.plaza.endsRoad && passed(end.plaza)) end.open = false;
-    return billedParts(trip, timePassed);
-  });
+export function rideReader(tolls, timePassed) {
+  // A ride under way is read again and again, and only its last trip can have changed.
+  const finished = new WeakMap();
+  return (runs) => {
+    const rampAt = (index) => (runs[index]?.road.expressway ? undefined : runs[index]);
+    return spansOf(runs).flatMap(({ first, last }, index, spans) => {
+      const isFinished = index < spans.length - 1;
+      if (isFinished && finished.has(runs[last + 1])) return finished.get(runs[last + 1]);
+      const ends = [
+        { main: runs[first], ramp: rampAt(first - 1), side: 'start', isChange: index > 0 },
+        { main: runs[last], ramp: rampAt(last + 1), side: 'end', isChange: isFinished },
+      ];
+      const system = linked(tolls).systems.get(runs[first].road.expressway);
+      const trips = tripsBetween(ends, system, timePassed);
+      if (isFinished) finished.set(runs[last + 1], trips);
+      return trips;
+    });
+  };
 }

@@ -5,8 +5,11 @@ import { createMatcher } from './lines/matcher.js';
 import { networkOf } from './lines/network.js';
 import { apart, toPlace, toPlane } from './plane.js';
 import { linked, nearestPlaza } from './plazas.js';
-import { tripsOfRide } from './rides.js';
+import { rideReader } from './rides.js';
 import { billedParts } from './trips.js';
+
+/** A step this long shows nothing of the road between its ends. */
+const LEAP_M = 1500;
 
 function plannedGates(tolls, plannedCrossings) {
   const plazas = [...linked(tolls).plazas.values()];
@@ -22,14 +25,14 @@ const overlap = (a, b) =>
 
 /** Reads the trips of an unbroken stretch of track: along the lines, and by booths where they fail. */
 export function readStretch(firstPoint, tolls, plannedCrossings) {
-  let last = { ...toPlane(firstPoint), t: firstPoint.t, step: 0, driven: 0, count: 0 };
+  let last = { ...toPlane(firstPoint), t: firstPoint.t, step: 0, driven: 0, leapt: 0 };
   const passTimes = new Map();
   const timePassed = (plaza, from, to) =>
     passTimes.get(plaza)?.findLast((t) => from <= t && t <= to);
 
   const [ridden, paired] = [[], []];
-  const byLines = (ride) => tripsOfRide(ride, tolls, timePassed);
-  const byBooths = (trip) => (trip.unseen ? billedParts(trip, timePassed) : []);
+  const byLines = rideReader(tolls, timePassed);
+  const byBooths = remembered((trip) => (trip.unseen ? billedParts(trip, timePassed) : []));
   const pairing = createPairing(last, (trip) => paired.push(...byBooths(trip)));
   const matcher = createMatcher(networkOf(tolls), {
     isPlanned: plannedGates(tolls, plannedCrossings),
@@ -37,17 +40,21 @@ export function readStretch(firstPoint, tolls, plannedCrossings) {
   });
   matcher.take(last, last);
 
+  /** Returns whether the step to this point passed a booth. */
   function take(point) {
     const { x, y } = toPlane(point);
     const step = apart(last, { x, y });
-    const sample = { x, y, t: point.t, step, driven: last.driven + step, count: last.count + 1 };
-    for (const pass of passesBetween(last, sample, tolls)) {
+    const leapt = last.leapt + (step > LEAP_M ? step : 0);
+    const sample = { x, y, t: point.t, step, driven: last.driven + step, leapt };
+    const passes = passesBetween(last, sample, tolls);
+    for (const pass of passes) {
       if (!passTimes.has(pass.plaza)) passTimes.set(pass.plaza, []);
       passTimes.get(pass.plaza).push(pass.t);
       pairing.take(pass);
     }
     matcher.take(sample, last);
     last = sample;
+    return passes.length > 0;
   }
 
   function trips() {
@@ -57,5 +64,5 @@ export function readStretch(firstPoint, tolls, plannedCrossings) {
     return [...pairs, ...unpaired].sort((a, b) => a.entry.t - b.entry.t);
   }
 
-  return { take, trips };
+  return { take, trips, isPlain: matcher.isPlain };
 }

@@ -1,6 +1,10 @@
+import { remembered } from '../../basics/remember.js';
 import { apart, toPlane } from '../plane.js';
 import { roadMetres } from '../plazas.js';
 import { tripOfVisits } from './trip.js';
+
+/** No two neighbouring plazas are this far apart, so past it a trip cannot end open. */
+const LEFT_BEHIND_M = 30_000;
 
 /** Whether the car came straight on from one booth of a plaza to another, not back to it later. */
 const isSameVisit = (visit, pass) =>
@@ -24,6 +28,7 @@ function boundaryOf(system, next) {
 export function createPairing(start, onTrip) {
   const underWay = new Map();
   let latest;
+  const endedAt = remembered(({ plaza }) => tripOfVisits(underWay.get(plaza.system), { start }));
 
   function begin(system, visits) {
     const trip = underWay.has(system) && tripOfVisits(underWay.get(system), { start });
@@ -55,7 +60,7 @@ export function createPairing(start, onTrip) {
     if (!keptToRoad(from, to, before + after)) return;
     const part = (key) =>
       Math.round(from[key] + ((to[key] - from[key]) * before) / (before + after));
-    const when = { t: part('t'), driven: part('driven'), count: part('count') };
+    const when = { t: part('t'), driven: part('driven'), leapt: part('leapt') };
     for (const plaza of twins) visit({ ...to, ...toPlane(plaza), ...when, plaza, sure: true });
   }
 
@@ -67,6 +72,10 @@ export function createPairing(start, onTrip) {
     },
     /** The trips under way, were the stretch to stop at `end`. */
     trips: (end) =>
-      [...underWay.values()].flatMap((visits) => tripOfVisits(visits, { start, end }) ?? []),
+      [...underWay.values()].flatMap((visits) => {
+        const { last } = visits.at(-1);
+        const isOver = end.driven - last.driven > LEFT_BEHIND_M;
+        return (isOver ? endedAt(last) : tripOfVisits(visits, { start, end })) ?? [];
+      }),
   };
 }

@@ -45,7 +45,8 @@ export function passesBetween(from, to, tolls) {
       const t = Math.round(from.t + ((to.t - from.t) * along) / (step.length || 1));
       const { plaza, sure, x, y } = marker;
       const driven = from.driven + along;
-      return { plaza, sure, x, y, t, driven, count: to.count, heading: headingOf(step) };
+      const leapt = Math.min(from.leapt + along, to.leapt);
+      return { plaza, sure, x, y, t, driven, leapt, heading: headingOf(step) };
     })
     .sort((a, b) => a.driven - b.driven);
 }

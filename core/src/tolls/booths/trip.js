@@ -5,27 +5,34 @@ import { openAt } from '../trips.js';
 
 /** Nearer to a booth than this, a car may be on the ramps and streets beyond it. */
 const CLEAR_OF_PLAZA_M = 1500;
+/** Unless it is through traffic that heads dead straight for the next plaza. */
+const STRAIGHT_ON = { leastM: 150, alignment: 0.99 };
 const MOST_DETOUR = 1.15;
 const ALONG_THE_ROAD = 0.6;
-const SPARSE_STEP_M = 1000;
+const MOSTLY = 0.7;
 
 /** The next plaza outward from `pass`, if the track's `tip` lies straight on the way to it. */
-function plazaBeyond(pass, tip, inward) {
+function plazaBeyond(pass, tip, { inward, isThrough }) {
   const metres = apart(pass, tip);
   const isDirect = Math.abs(tip.driven - pass.driven) < MOST_DETOUR * metres;
-  if (metres < CLEAR_OF_PLAZA_M || !isDirect) return undefined;
+  if (metres < (isThrough ? STRAIGHT_ON.leastM : CLEAR_OF_PLAZA_M) || !isDirect) return undefined;
   const [from, place] = [toPlace(pass), toPlace(tip)];
+  const isClear = (next) =>
+    metres >= CLEAR_OF_PLAZA_M ||
+    alignment(headingBetween(pass.plaza, place), headingBetween(pass.plaza, next)) >
+      STRAIGHT_ON.alignment;
   return pass.plaza.neighbours.find(
     (next) =>
+      isClear(next) &&
       metres + metresBetween(place, next) < MOST_DETOUR * metresBetween(from, next) &&
       metres < metresBetween(from, next) &&
       next !== plazasBetween(pass.plaza, inward)[1],
   );
 }
 
-function endOf(pass, tip, inward) {
+function endOf(pass, tip, trip) {
   const { plaza, t } = pass;
-  const next = tip && plazaBeyond(pass, tip, inward);
+  const next = tip && plazaBeyond(pass, tip, trip);
   if (!next) return { plaza: plaza.midway ? plaza.standIn : plaza, t };
   const place = toPlace(tip);
   const heading = tip.t < t ? headingBetween(next, plaza) : headingBetween(plaza, next);
@@ -45,26 +52,25 @@ function endsFromOneBooth({ plaza, first }, entry, exit) {
     : { entry: { ...entry, plaza: other }, exit };
 }
 
-/**
- * The trip that passes these plazas of one system, or null. `start` and `end` are the track's. It is
- * `unseen` where lines cannot speak against it: the map lacks a plaza, or the track has few points.
- */
+/** The trip that passes these plazas of one system, or null. `start` and `end` are the track's. */
 export function tripOfVisits(visits, { start, end }) {
   // A barrier midway stands for the road's end that lies behind the car, or ahead of it.
   const standsFor = (side) => (visit) =>
     !visit.plaza.midway || side * bearingOn(visit.first, visit.plaza.standIn) > 0;
   const [from, to] = [visits.find(standsFor(-1)), visits.findLast(standsFor(1))];
   if (!from || !to || to.last.t < from.first.t) return null;
-  const [entry, exit] = [endOf(from.first, start, to.plaza), endOf(to.last, end, from.plaza)];
+  const isThrough = visits.length > 2;
+  const entry = endOf(from.first, start, { inward: to.plaza, isThrough });
+  const exit = endOf(to.last, end, { inward: from.plaza, isThrough });
   const isPair = entry.plaza !== exit.plaza;
   const ends = isPair ? { entry, exit } : endsFromOneBooth(from, entry, exit);
   if (!ends || (from === to && !from.sure)) return null;
-  const steps = to.last.count - from.first.count + 1;
-  const isSparse = to.last.driven - from.first.driven > SPARSE_STEP_M * steps;
+  const isSparse = to.last.leapt - from.first.leapt > MOSTLY * (to.last.driven - from.first.driven);
   return {
     expressway: from.plaza.expressway,
     ...ends,
     byBooths: true,
+    // Lines cannot speak against a trip that has few points, or a plaza that the map lacks.
     unseen: isSparse || !from.plaza.mapped || !to.plaza.mapped,
     reason: isPair && from.sure && to.sure ? undefined : 'booth',
   };

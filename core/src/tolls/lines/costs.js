@@ -4,7 +4,7 @@ export const COST = {
   gate: 2.5,
   plannedGate: 0,
   /** A track that begins or ends on a line. */
-  tip: 4,
+  tip: 3.5,
   /** Joining or leaving where the map has no ramp. */
   stray: 16,
   /** Each step on a street beside a line: most cars there soon turn away. */
@@ -13,12 +13,13 @@ export const COST = {
   /** Each step on no known road. */
   elsewhere: 1.5,
   /** Each step that is taken as a false position. */
-  wildFix: 5,
+  wildFix: 2,
 };
 
 const DETOUR_COST_PER_M = 0.015;
-/** In square metres: a poor receiver's slow error, its jitter, and the gap past which doubt grows. */
-const WANDER = 15 * 15;
+/** In square metres: a poor and a good receiver's slow error, jitter, and the gap past which doubt grows. */
+export const WANDER = 15 * 15;
+const LEAST_WANDER = 8 * 8;
 const JITTER = 4 * 4;
 const FAR = 30 * 30;
 const WANDER_MS = 30_000;
@@ -26,6 +27,10 @@ const WANDER_MS = 30_000;
 const BEND_COST = 0.8;
 const USUAL_STEP_M = 60;
 const LONGEST_TELLING_STEP_M = 300;
+
+/** The receiver's slow error, taken as twice the gap to the road over the last ten samples or so. */
+export const nextWander = (wander, gap) =>
+  Math.min(WANDER, Math.max(LEAST_WANDER, wander + (2 * gap - wander) / 10));
 
 /** How many usual steps a sample stands for. */
 export const weightOf = ({ step }) =>
@@ -48,7 +53,7 @@ export function fitCost(from, spot) {
     : 0;
   const kept = parallel && parallel * Math.exp((from.sample.t - spot.sample.t) / WANDER_MS);
   const surprise = aside - kept * from.aside;
-  const variance = WANDER * (1 - kept * kept) + JITTER;
+  const variance = spot.sample.wander * (1 - kept * kept) + JITTER;
   const pastTheEnd = gap - aside * aside;
   const far = gap > FAR ? (gap - FAR) / (2 * FAR) : 0;
   return (

@@ -1,4 +1,4 @@
-import { COST, weightOf } from './costs.js';
+import { COST, nextWander, WANDER, weightOf } from './costs.js';
 import { movesOn } from './moves.js';
 import { spotsOn } from './nearby.js';
 import { looseMark, ridesOf } from './trail.js';
@@ -16,6 +16,7 @@ const elsewhere = (sample, cost, trail) => ({
   line: null,
   segment: null,
   aside: 0,
+  gap: Infinity,
   sample,
   cost,
   trail,
@@ -29,6 +30,7 @@ export function createMatcher(network, { isPlanned, onRide }) {
   const { driveOn, join, leave, keepOff } = movesOn(network, isPlanned);
   let on = [];
   let off = [];
+  let wander = WANDER;
 
   function offAt(sample, previous) {
     const left = leave(on, sample, cheapest(off).cost);
@@ -53,6 +55,8 @@ export function createMatcher(network, { isPlanned, onRide }) {
     if (off.length === 0) off.push(elsewhere(previous, 0, null));
     const bestOn = cheapest(on);
     const bestOff = cheapest(off);
+    if (bestOn) wander = nextWander(wander, Math.min(bestOn.gap, bestOff.gap));
+    sample.wander = wander;
     for (const spot of spots) {
       for (const from of on) driveOn(from, spot);
       join(bestOff, spot);
@@ -73,5 +77,8 @@ export function createMatcher(network, { isPlanned, onRide }) {
     return ridesOf(isOn ? looseMark(bestOn.trail, bestOn) : bestOff?.trail);
   }
 
-  return { take, rides };
+  /** Whether the car is on a line with no other road near it. */
+  const isPlain = () => on.length === 1 && off.length === 1 && on[0].cost < off[0].cost;
+
+  return { take, rides, isPlain };
 }

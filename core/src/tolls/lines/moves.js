@@ -32,7 +32,7 @@ export function movesOn(network, isPlanned) {
 
   function driveOn(from, to) {
     if (from.cost >= to.cost) return;
-    const step = to.sample.driven - from.sample.driven;
+    const step = apart(from.sample, to.sample);
     const way = from.line === to.line ? null : network.ahead(from.line, reachOf(step)).get(to.line);
     if (way === undefined) return;
     const driven = to.offset - from.offset + (way ? from.line.length + way.metres : 0);
@@ -49,7 +49,7 @@ export function movesOn(network, isPlanned) {
     if (from.cost + COST.plannedGate >= to.cost) return;
     const isStart = from.sample === to.sample;
     const entry = !isStart && gateFor(to, from.sample, 'start');
-    const toll = entry ? entry.cost : isStart ? COST.gate + COST.tip : COST.stray;
+    const toll = entry ? entry.cost : isStart ? COST.tip : COST.stray;
     const cost = from.cost + toll + fitCost(from, to);
     if (cost >= to.cost) return;
     to.cost = cost;
@@ -62,13 +62,17 @@ export function movesOn(network, isPlanned) {
 
   /** The cheapest account that leaves the lines before `sample`, if it costs less than `most`. */
   function leave(spots, sample, most) {
-    let [from, exit] = [null, null];
+    let from = null;
+    let exit = null;
     let least = most;
     for (const spot of spots) {
       if (spot.cost + COST.plannedGate >= least) continue;
       const gate = gateFor(spot, sample, 'end');
       const cost = spot.cost + (gate ? gate.cost : COST.stray);
-      if (cost < least) [from, exit, least] = [spot, gate, cost];
+      if (cost >= least) continue;
+      from = spot;
+      exit = gate;
+      least = cost;
     }
     if (!from) return null;
     const passed =

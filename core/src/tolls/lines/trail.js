@@ -1,3 +1,4 @@
+import { remembered } from '../../basics/remember.js';
 import { alignment, headingOf, spotOn, toPlace } from '../plane.js';
 
 // A trail is one account of a track, kept as its latest mark. A mark is made only where the road
@@ -32,15 +33,19 @@ export function followed(trail, lines, t) {
   }, trail);
 }
 
+const endOf = ({ spot, t, loose }, heading) => ({ ...toPlace(spot), t, heading, loose });
+
+const runUpTo = remembered((mark) => ({
+  road: mark.before.road,
+  start: endOf(mark.before, mark.before.leaving),
+  end: endOf(mark, mark.arriving),
+}));
+
 export function ridesOf(trail) {
-  const endOf = ({ spot, t, loose }, heading) => ({ ...toPlace(spot), t, heading, loose });
   const rides = [];
   for (let mark = trail; mark?.before; mark = mark.before) {
-    const { before } = mark;
     if (!mark.road) rides.unshift([]);
-    if (!before.road) continue;
-    const [start, end] = [endOf(before, before.leaving), endOf(mark, mark.arriving)];
-    rides[0].unshift({ road: before.road, start, end });
+    if (mark.before.road) rides[0].unshift(runUpTo(mark));
   }
   return rides;
 }

@@ -1,8 +1,8 @@
 import { foldText, groupBy, metresBetween, placesOfPlaza, plane, remembered, sumOf } from '#core';
 import { loadTollTables } from './tables.js';
 
-/** Both carriageways counted. A bridge or a spur with a name of its own is shorter. */
-const SHORTEST_ROAD_M = 6000;
+/** A spur with a name of its own, or a car park's lane, is shorter. */
+const SHORTEST_ROAD_M = 3000;
 const AT_PLAZA_M = 150;
 
 /** A ramp, or any other short way that belongs to the roads that it joins. */
@@ -45,26 +45,57 @@ function unlistedRoad(name, ways) {
   return ({ tags }) => (tags.toll === 'yes' ? { expressway: name || 'Toll road' } : undefined);
 }
 
-function labellerFor(name, ways) {
-  const systems = loadTollTables().systems.filter(({ roads }) => isNamed(roads, name));
-  if (systems.length > 0) {
-    return (way) => {
-      const { id, deck } = nearestSystem(systems, way);
-      return { expressway: id, deck: isNamed(deck?.roads, name) || undefined };
-    };
-  }
+/** These ways in groups that hang together. */
+function connected(ways) {
+  const atNode = groupBy(
+    ways.flatMap((way) => way.nodeIds.map((node) => ({ node, way }))),
+    ({ node }) => node,
+  );
+  const left = new Set(ways);
+  return ways.flatMap((first) => {
+    if (!left.delete(first)) return [];
+    const group = [first];
+    for (const { nodeIds } of group) {
+      const touching = nodeIds.flatMap((node) => atNode.get(node)).map(({ way }) => way);
+      group.push(...touching.filter((way) => left.delete(way)));
+    }
+    return [group];
+  });
+}
+
+/** A viaduct with a name of its own can be long, but it leads from a known road back to one. */
+function labelUnlisted(name, ways, knownNodes) {
   const segments = ways.flatMap(({ points }) => plane.segmentsAlong(points));
-  const isRoad = sumOf(segments, ({ length }) => length) >= SHORTEST_ROAD_M;
-  return isRoad ? unlistedRoad(name, ways) : () => RAMP;
+  const joins = new Set(
+    ways.flatMap(({ nodeIds }) => nodeIds.filter((node) => knownNodes.has(node))),
+  );
+  const isRoad = joins.size < 2 && sumOf(segments, ({ length }) => length) >= SHORTEST_ROAD_M;
+  const label = isRoad ? unlistedRoad(name, ways) : () => RAMP;
+  return ways.map((way) => [way, label(way)]);
 }
 
 function labelRealWays(ways) {
-  const nameOf = ({ tags }) =>
-    tags.highway.endsWith('_link') ? null : (tags.name ?? tags.ref ?? '');
-  return [...groupBy(ways, nameOf)].flatMap(([name, named]) => {
-    const label = name === null ? () => RAMP : labellerFor(name, named);
-    return named.map((way) => [way, label(way)]);
-  });
+  const isRamp = ({ tags }) => tags.highway.endsWith('_link');
+  const byName = groupBy(
+    ways.filter((way) => !isRamp(way)),
+    ({ tags }) => tags.name ?? tags.ref ?? '',
+  );
+  const [listed, unlisted] = [[], []];
+  for (const [name, named] of byName) {
+    const systems = loadTollTables().systems.filter(({ roads }) => isNamed(roads, name));
+    const label = (way) => {
+      const { id, deck } = nearestSystem(systems, way);
+      return [way, { expressway: id, deck: isNamed(deck?.roads, name) || undefined }];
+    };
+    if (systems.length > 0) listed.push(...named.map(label));
+    else unlisted.push(...connected(named).map((group) => [name, group]));
+  }
+  const knownNodes = new Set(listed.flatMap(([way]) => way.nodeIds));
+  return [
+    ...listed,
+    ...unlisted.flatMap(([name, group]) => labelUnlisted(name, group, knownNodes)),
+    ...ways.filter(isRamp).map((way) => [way, RAMP]),
+  ];
 }
 
 function labelOutlineWay(way) {

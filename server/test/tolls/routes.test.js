@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { after, before, describe, test } from 'node:test';
+import { detectCrossings, priceCrossing, tollTotalOf } from '#core';
+import { needsShared, sharedPath } from '../../../core/test/support/shared.js';
+import { DAY, through, told } from '../../../core/test/tolls/support.js';
+import { loadTollTables } from '../../src/services/tolls/tables.js';
+import { corridorMap, routesPath } from '../support/maps.js';
+import { startTestServer } from '../support/server.js';
+import { pathOf, randomRoutes, study } from '../support/tollStudy.js';
+
+/** At the fares of a fixed day, so that a later edition does not fail these tests. */
+const asOfDay = ({ crossings }) =>
+  crossings.map((each) => priceCrossing(each, loadTollTables(), DAY));
+
+function serving(mapOf) {
+  const world = {};
+  before(async () => (world.server = await startTestServer({ ROAD_MAP: await mapOf() })));
+  after(() => world.server.close());
+  world.routes = async (origin, dest) =>
+    (await world.server.get(routesPath({ origin, dest }))).body.routes;
+  return world;
+}
+
+describe('on the outline map', () => {
+  const world = serving(() => 'outline');
+
+  test('GET /tolls has the tables and no lines, and is not sent twice', async () => {
+    const { body, headers } = await world.server.get('/tolls');
+    assert.deepEqual([body.systems.length, body.lines], [10, []]);
+    const again = { 'If-None-Match': headers.get('ETag'), 'Cache-Control': 'max-age=0' };
+    assert.equal((await world.server.get('/tolls', undefined, again)).status, 304);
+  });
+
+  test('a trip is priced system by system', async () => {
+    const [route] = await world.routes('13.8176,121.133', '14.2117,121.1653');
+    assert.deepEqual(told(asOfDay(route)), ['Ibaan>Sto. Tomas 97', 'Sto. Tomas>Calamba 37']);
+  });
+});
+
+describe('on the Luzon corridor', needsShared, () => {
+  const world = serving(corridorMap);
+  let tolls, sweep;
+  before(async () => {
+    tolls = (await world.server.get('/tolls')).body;
+    sweep = await randomRoutes(world.server.context.maps.current(), { pairs: 210, seed: 1 });
+  });
+
+  test('the twelve reference trips are right to the peso, leg by leg', async () => {
+    for (const trip of JSON.parse(await readFile(sharedPath('tolls/trips.json')))) {
+      const [route] = await world.routes(trip.origin.join(), trip.dest.join());
+      const legs = asOfDay(route).map(
+        (each) => `${each.expressway}: ${each.entryName} > ${each.exitName} = ${each.fare}`,
+      );
+      assert.deepEqual(legs, trip.legs);
+      assert.equal(route.tollTotal, tollTotalOf(route.crossings));
+    }
+  });
+
+  test('a sweep of places reaches every mapped system and band, and each unknown fare has a reason', () => {
+    const crossings = sweep.flatMap(asOfDay);
+    const faresOn = (id) =>
+      new Set(crossings.filter(({ expressway }) => expressway === id).map(({ fare }) => fare));
+    assert.equal(new Set(crossings.map(({ expressway }) => expressway)).size, 8);
+    assert.deepEqual(faresOn('SKYWAY3'), new Set([105, 129, 264]));
+    assert.deepEqual(faresOn('NAIAX'), new Set([35, 45]));
+    const unpublished = [
+      ['Greenfield', 'Laguna Technopark'],
+      ['Mayapa', 'Batino', 'Calamba'],
+    ];
+    const isExplained = ({ entryName, exitName }) =>
+      unpublished.some((names) => names.includes(entryName) && names.includes(exitName));
+    assert.deepEqual(told(crossings.filter((each) => !each.fare && !isExplained(each))), []);
+  });
+
+  test('simulated tracks have the tolls of their routes', () => {
+    const { plain, stacked, free } = study(sweep, tolls);
+    const counts = JSON.stringify({ plain, stacked, free });
+    assert.ok(plain.right >= 0.95 * plain.tracks && stacked.right >= 0.95 * stacked.tracks, counts);
+    assert.ok(free.right >= 0.99 * free.tracks, counts);
+  });
+
+  test('a drive on or beneath the Skyway is an estimate until its plan settles it', async () => {
+    const routes = await world.routes('14.5547,121.0244', '14.2117,121.1653');
+    const read = routes.flatMap((route) =>
+      [[], route.crossings].flatMap((plannedCrossings) =>
+        told(detectCrossings(through(pathOf(route)), tolls, { plannedCrossings })),
+      ),
+    );
+    assert.deepEqual(read, [
+      'Magallanes>Calamba 255 level',
+      'Magallanes>Calamba 255',
+      'Skyway>Calamba 301 level',
+      'Skyway>Calamba 301',
+    ]);
+  });
+});
