@@ -70,7 +70,8 @@ test('acceptance checks 6 and 7: a drive made offline has its official toll, and
 }) => {
   await startDrive(page, driver);
   await context.setOffline(true);
-  await replay(page, ON_STAR);
+  // A fix counts on the live screen once the next has come, so the car rolls on past the booth.
+  await replay(page, [...ON_STAR, { ...ON_STAR.at(-1), lat: ON_STAR.at(-1).lat - 0.001 }]);
   await see(page, /Malvar.*Lipa/);
   await expectAccessible(page);
   await tap(page, 'End');

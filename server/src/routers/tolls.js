@@ -1,10 +1,13 @@
 import { Router } from 'express';
 import { remembered } from '#core';
 import { tollsOf } from '../services/tolls/body.js';
+import { loadTollTables } from '../services/tolls/tables.js';
 
 const jsonOf = remembered((map) => Buffer.from(JSON.stringify(tollsOf(map))));
 
 export default function tollsRouter({ maps }) {
+  // A slip in the tables stops the server as it starts, rather than failing the first trip.
+  loadTollTables();
   // With no-cache a client keeps its copy and asks by ETag, so unchanged tables cost it a 304.
   return Router().get('/tolls', (_request, response) => {
     response.set('Cache-Control', 'no-cache').type('json').send(jsonOf(maps.current()));

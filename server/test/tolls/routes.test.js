@@ -73,13 +73,6 @@ describe('on the Luzon corridor', needsShared, () => {
     assert.deepEqual(told(crossings.filter((each) => !each.fare && !isExplained(each))), []);
   });
 
-  test('simulated tracks have the tolls of their routes', () => {
-    const { plain, stacked, free } = study(sweep, tolls);
-    const counts = JSON.stringify({ plain, stacked, free });
-    assert.ok(plain.right >= 0.95 * plain.tracks && stacked.right >= 0.95 * stacked.tracks, counts);
-    assert.ok(free.right >= 0.99 * free.tracks, counts);
-  });
-
   test('a drive on or beneath the Skyway is an estimate until its plan settles it', async () => {
     const routes = await world.routes('14.5547,121.0244', '14.2117,121.1653');
     const read = routes.flatMap((route) =>
@@ -93,5 +86,13 @@ describe('on the Luzon corridor', needsShared, () => {
       'Skyway>Calamba 301 level',
       'Skyway>Calamba 301',
     ]);
+  });
+
+  // Last, since it holds this process for longer than the server keeps an idle connection.
+  test('simulated tracks have the tolls of their routes', () => {
+    const { plain, stacked, free } = study(sweep, tolls);
+    const counts = JSON.stringify({ plain, stacked, free });
+    assert.ok(plain.right >= 0.95 * plain.tracks && stacked.right >= 0.95 * stacked.tracks, counts);
+    assert.ok(free.right >= 0.99 * free.tracks, counts);
   });
 });
