@@ -149,3 +149,25 @@ test('a GPX file is imported once', async ({ page }) => {
     await see(page, outcome);
   }
 });
+
+test('a swipe on Trips deletes a drive, and Undo brings back its track', async ({
+  page,
+  context,
+  driver,
+}) => {
+  await driver.push('drive', trip);
+  await page.goto('/trips');
+  const { y } = await page.getByRole('button', { name: /77\.8 km/ }).boundingBox();
+  const touch = await context.newCDPSession(page);
+  for (let x = 300; x >= 140; x -= 20) {
+    await touch.send('Input.dispatchTouchEvent', {
+      type: x === 300 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x, y: y + 30 }],
+    });
+  }
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await tap(page, /^Delete/);
+  await expect.poll(() => driver.pull('drive')).toEqual([]);
+  await tap(page, 'Undo');
+  await expect.poll(() => driver.pull('drive')).toMatchObject([{ points: trip.points }]);
+});

@@ -3,7 +3,7 @@ import { field, recordSchema } from '../basics/fields.js';
 
 export const CONSENTS = ['analyticsOn', 'contributeOn'];
 
-export const DEFAULT_SETTINGS = {
+const DEFAULT_SETTINGS = {
   region: null,
   analyticsOn: false,
   contributeOn: false,

@@ -3,15 +3,15 @@ import { Refusal } from './refusal.js';
 
 /** Half a centavo rounds away from zero. */
 export function toCentavos(pesos) {
-  // 1.005 * 100 is 100.49999999999999 in binary; fifteen digits give back the decimal meant.
-  const size = Math.round(Number((Math.abs(pesos) * 100).toPrecision(15)));
+  // 1.005 * 100 is 100.49999999999999 in binary; a nudge in the last digits gives the half meant.
+  const size = Math.round(Math.abs(pesos) * 100 * (1 + 1e-15));
   if (typeof pesos !== 'number' || !Number.isSafeInteger(size)) {
     throw new Refusal('not_money', `${pesos} is not an amount in pesos.`);
   }
   return pesos < 0 ? 0 - size : size;
 }
 
-export const fromCentavos = (centavos) => centavos / 100;
+const fromCentavos = (centavos) => centavos / 100;
 
 export const roundPesos = (pesos) => fromCentavos(toCentavos(pesos));
 

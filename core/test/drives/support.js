@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { assembleTolls, METRES_PER_DEGREE, plazaIdOf } from '../../src/index.js';
-import { simulateDrive } from '../support/simulate.js';
+import { simulateDrive } from '../../src/tracks/simulate.js';
 
 export const CAR = { id: 'car', name: 'Vios', type: 'petrol', kmPerL: 12 };
 

@@ -15,7 +15,7 @@ import {
   unpackDrive,
 } from '../../src/index.js';
 import { bare, driveOn, frozen, legsOf, TOLLS, withFare } from '../support/journeys.js';
-import { simulateDrive } from '../support/simulate.js';
+import { simulateDrive } from '../../src/tracks/simulate.js';
 
 const holds = (...property) => fc.assert(fc.property(...property), { seed: 7, numRuns: 60 });
 

@@ -10,7 +10,7 @@ import {
   writeClock,
 } from '../../src/index.js';
 import { minute, pointsBetween, thenParked } from '../support/journeys.js';
-import { seededRandom } from '../support/simulate.js';
+import { seededRandom } from '../../src/tracks/simulate.js';
 
 const survey = (points) => surveyTrack({ points, km: cumulativeKm(points) });
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { acceptFixes, drivenMs, trackDistanceKm } from '../../src/index.js';
-import { simulateDrive } from '../support/simulate.js';
+import { simulateDrive } from '../../src/tracks/simulate.js';
 
 const START = Date.parse('2026-12-01T01:00:00Z');
 const KM_PER_DEGREE = 111.195;

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { acceptFixes, METRES_PER_DEGREE, trackDistanceKm } from '../../src/index.js';
 import { needsShared, sharedPath } from '../support/shared.js';
-import { simulateDrive } from '../support/simulate.js';
+import { simulateDrive } from '../../src/tracks/simulate.js';
 
 function assertWithin(percent, km, trueKm) {
   assert.ok(Math.abs(km / trueKm - 1) <= percent / 100, `${km} km against ${trueKm}`);

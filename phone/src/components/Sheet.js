@@ -13,7 +13,7 @@ export default function Sheet(props) {
       overlay={
         <>
           <QuestionHost />
-          <ToastHost />
+          <ToastHost position="top" />
         </>
       }
     />

@@ -4,14 +4,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import topmost from '../hooks/topmost';
 import { hideToast, useToast } from '../services/toasts';
+import { SPACE } from '../theme';
 import ToastCard from './page/ToastCard';
 
-const BELOW_HEADER = 64;
+const ABOVE_FOOTER_AND_TABS = 140;
 const LAYOUTS = { card: ({ props }) => <ToastCard {...props} />, success: () => null };
 const useIsTopmost = topmost();
 
-export default function ToastHost() {
-  const { top } = useSafeAreaInsets();
+/** A page has its total at the top, and a sheet its buttons at the bottom, so each takes the other end. */
+export default function ToastHost({ position = 'bottom' }) {
+  const { top, bottom } = useSafeAreaInsets();
   const latest = useToast((state) => state.toast);
   const toast = useIsTopmost() ? latest : null;
 
@@ -23,5 +25,14 @@ export default function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  return toast && <Toast config={LAYOUTS} topOffset={top + BELOW_HEADER} />;
+  return (
+    toast && (
+      <Toast
+        config={LAYOUTS}
+        position={position}
+        topOffset={top + SPACE.sm}
+        bottomOffset={bottom + ABOVE_FOOTER_AND_TABS}
+      />
+    )
+  );
 }

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import text from '../i18n';
 import { showDone } from '../services/toasts';
 import { deleteDrive, loadDrive, saveDrive, useDrive } from './drives';
+import { ask } from './questions';
 import { getRecord } from './records';
 
 const takeTurn = inTurn();
@@ -28,7 +29,11 @@ export const changeDrive = ({ id }, change) =>
 export const amendDrive = (drive, fields) =>
   changeDrive(drive, (latest) => ({ ...latest, ...fields }));
 
-export async function deleteWithUndo(drive) {
+/** Resolves to whether it was deleted. Undo brings it back with its tracks, so those are read first. */
+export async function askToDelete({ id }) {
+  if (!(await ask(text.receipt.deletion.question))) return false;
+  const drive = await loadDrive(id);
   await deleteDrive(drive);
   showDone(text.receipt.deletion.done, { undo: () => saveDrive(drive) });
+  return true;
 }

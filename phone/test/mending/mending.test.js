@@ -6,7 +6,8 @@ import storage from '../../src/offline/storage';
 import { pickTextFile } from '../../src/services/files';
 import { loadDrive, loadDriveSummaries } from '../../src/stores/drives';
 import { openApp, setOnline } from '../support/app';
-import { press, storeDrives } from './support';
+import { press } from '../support/actions';
+import { storeDrives } from './support';
 
 jest.mock('../../src/services/files');
 

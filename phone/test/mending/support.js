@@ -1,4 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CAR } from '../../../core/test/support/journeys';
 import { saveRecords } from '../../src/stores/records';
 import { syncNow } from '../../src/stores/sync';
@@ -13,9 +12,4 @@ export async function storeDrives(...drives) {
   ]);
   await syncNow();
   return server;
-}
-
-export async function press(name, role = 'button') {
-  const control = (await screen.findAllByRole(role, { name })).at(-1);
-  await act(async () => void fireEvent.press(control));
 }

@@ -3,7 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { driveOn, pointsBetween } from '../../../core/test/support/journeys';
 import { openApp } from '../support/app';
-import { press, storeDrives } from './support';
+import { press } from '../support/actions';
+import { storeDrives } from './support';
 
 const monday = periodAround('week', Date.now()).from;
 

@@ -10,7 +10,8 @@ import { signOut } from '../../src/stores/session';
 import { setSetting } from '../../src/stores/settings';
 import { signInAfresh } from '../support/account';
 import { openApp } from '../support/app';
-import { fill, press, routeCalls, see, servePlanning, VIOS } from '../support/plans';
+import { fill, press, see } from '../support/actions';
+import { routeCalls, servePlanning, VIOS } from '../support/plans';
 
 const TRIP = { origin: QUEZON_CITY, stop: null, dest: BAGUIO, roundTrip: false, passengers: 4 };
 const TOKEN = encodePlanLink(TRIP);

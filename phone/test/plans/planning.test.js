@@ -7,16 +7,8 @@ import { setSetting } from '../../src/stores/settings';
 import { signInAfresh } from '../support/account';
 import { openApp, setOnline } from '../support/app';
 import { refusal } from '../support/fakeServer';
-import {
-  choosePlace,
-  fill,
-  planToBaguio,
-  press,
-  routeCalls,
-  see,
-  servePlanning,
-  VIOS,
-} from '../support/plans';
+import { fill, press, see } from '../support/actions';
+import { choosePlace, planToBaguio, routeCalls, servePlanning, VIOS } from '../support/plans';
 
 jest.mock('../../src/services/location');
 jest.mock('../../src/stores/recording', () => ({

@@ -11,7 +11,8 @@ import { getRecord, getRecords, saveRecord } from '../../src/stores/records';
 import { setSetting } from '../../src/stores/settings';
 import { signInAfresh } from '../support/account';
 import { openApp, setOnline } from '../support/app';
-import { fill, press, see, servePlanning, VIOS } from '../support/plans';
+import { fill, press, see } from '../support/actions';
+import { servePlanning, VIOS } from '../support/plans';
 
 const PLAN = {
   id: 'north',

@@ -1,4 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   BAGUIO,
   EXPRESSWAY,
@@ -6,6 +5,7 @@ import {
   TARLAC,
   TOLL_FREE,
 } from '../../../core/test/support/routes';
+import { fill, press } from './actions';
 
 export const VIOS = { id: 'vios', name: 'Vios', type: 'petrol', kmPerL: 12 };
 
@@ -35,19 +35,6 @@ export function servePlanning(server, routes = [EXPRESSWAY, TOLL_FREE]) {
 }
 
 export const routeCalls = (server) => server.calls.filter(({ name }) => name === 'GET /routes');
-
-export async function press(name, role = 'button') {
-  const target = (await screen.findAllByRole(role, { name })).at(-1);
-  await act(async () => void fireEvent.press(target));
-}
-
-export async function fill(label, typed) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => void fireEvent.changeText(field, typed));
-}
-
-export const see = async (words) =>
-  expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
 
 export async function choosePlace(opener, { label }) {
   await press(opener);

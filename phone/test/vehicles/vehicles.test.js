@@ -8,7 +8,7 @@ import { getRecord } from '../../src/stores/records';
 import { getDefaultVehicle, getVehicleLogs, saveVehicle } from '../../src/stores/vehicles';
 import { signInAfresh } from '../support/account';
 import { openApp, setOnline } from '../support/app';
-import { fill, press, see } from '../support/plans';
+import { fill, press, see } from '../support/actions';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

@@ -39,7 +39,7 @@ describe('on the Luzon corridor', needsShared, () => {
   test('Manila to Baguio takes the published three to four hours', async () => {
     const [route] = await routesFor({ origin: '14.6575,121.0209', dest: '16.4123,120.596' });
     assert.ok(route.durationMin > 180 && route.durationMin < 240);
-    assert.equal(route.mainRoads[0], 'North Luzon Expressway');
+    assert.equal(route.mainRoads[0], 'NLEX');
   });
 
   test('the Skyway, the road beneath it and the free road are separate choices', async () => {

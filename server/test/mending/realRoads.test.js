@@ -5,7 +5,7 @@ import { acceptFixes, cutDrive, mergeDrives, MINUTE_MS } from '#core';
 import { driveOn } from '../../../core/test/support/journeys.js';
 import { BAGUIO, QUEZON_CITY } from '../../../core/test/support/routes.js';
 import { needsShared } from '../../../core/test/support/shared.js';
-import { seededRandom, simulateDrive } from '../../../core/test/support/simulate.js';
+import { seededRandom, simulateDrive } from '../../../core/src/tracks/simulate.js';
 import { corridorMap, routesPath } from '../support/maps.js';
 import { startTestServer } from '../support/server.js';
 

@@ -14,20 +14,25 @@ export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'fueltoll-'));
 
 export const removeFolder = (folder) => rmSync(folder, { recursive: true, force: true });
 
-/** PGlite takes seconds to make a database, so tests copy one that is made once. */
-async function blankDatabase() {
-  if (existsSync(BLANK)) return BLANK;
+async function runEmbedded(folder, statements) {
   const { PGlite } = await import('@electric-sql/pglite');
+  const client = await PGlite.create(folder);
+  await client.exec(statements).finally(() => client.close());
+}
+
+/** PGlite takes seconds to make a database, so tests copy one that is made once. */
+export async function blankDatabase() {
+  if (existsSync(BLANK)) return BLANK;
   mkdirSync(dirname(BLANK), { recursive: true });
   const draft = mkdtempSync(`${BLANK}-`);
-  await (await PGlite.create(draft)).close();
+  await runEmbedded(draft, 'select 1');
   if (existsSync(BLANK)) removeFolder(draft);
   else renameSync(draft, BLANK);
   return BLANK;
 }
 
-async function administer(statement) {
-  const client = new pg.Client(TEST_DATABASE_URL);
+async function administer(statement, url = TEST_DATABASE_URL) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
@@ -41,13 +46,19 @@ export async function createDatabase(original) {
   if (!ON_POSTGRES) {
     const source = original ? join(original.env.DATA_DIR, 'database') : await blankDatabase();
     cpSync(source, join(DATA_DIR, 'database'), { recursive: true });
-    return { env: { DATA_DIR }, drop: async () => removeFolder(DATA_DIR) };
+    return {
+      env: { DATA_DIR },
+      run: (statements) => runEmbedded(join(DATA_DIR, 'database'), statements),
+      drop: async () => removeFolder(DATA_DIR),
+    };
   }
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name} template ${original?.name ?? 'template0'}`);
+  const DATABASE_URL = new URL(`/${name}`, TEST_DATABASE_URL).href;
   return {
     name,
-    env: { DATA_DIR, DATABASE_URL: new URL(`/${name}`, TEST_DATABASE_URL).href },
+    env: { DATA_DIR, DATABASE_URL },
+    run: (statements) => administer(statements, DATABASE_URL),
     drop: () =>
       administer(`drop database if exists ${name} with (force)`).then(() => removeFolder(DATA_DIR)),
   };

@@ -6,8 +6,8 @@ import { PROJECT_DIR } from '../../src/config.js';
 import { withHelpers } from './helpers.js';
 
 /** Runs a command that serves, and resolves once it has printed its address. */
-export async function runServing(args, env) {
-  const child = spawn(process.execPath, args, { env: { PATH: process.env.PATH, ...env } });
+export async function runServing(args, env, cwd) {
+  const child = spawn(process.execPath, args, { cwd, env: { PATH: process.env.PATH, ...env } });
   const exited = once(child, 'close');
   const output = [];
   const url = await new Promise((resolve, reject) => {

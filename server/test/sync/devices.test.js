@@ -9,7 +9,7 @@ import {
   memoryStorage,
   openDevice,
 } from '../../../core/test/support/device.js';
-import { seededRandom } from '../../../core/test/support/simulate.js';
+import { seededRandom } from '../../../core/src/tracks/simulate.js';
 import { postAs, syncAll } from '../support/devices.js';
 import { startTestServer } from '../support/server.js';
 

@@ -4,8 +4,7 @@ import ToggleRow from '../../components/ToggleRow';
 import useGoBack from '../../hooks/useGoBack';
 import text from '../../i18n';
 import { shareGpx } from '../../services/driveFiles';
-import { ask } from '../../stores/questions';
-import { amendDrive, deleteWithUndo } from '../../stores/receipts';
+import { amendDrive, askToDelete } from '../../stores/receipts';
 
 const words = text.receipt;
 
@@ -14,9 +13,7 @@ export default function ReceiptActions({ drive, open, children }) {
   const goBack = useGoBack();
 
   async function remove() {
-    if (!(await ask(words.deletion.question))) return;
-    await deleteWithUndo(drive);
-    goBack();
+    if (await askToDelete(drive)) goBack();
   }
 
   return (

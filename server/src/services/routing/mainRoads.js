@@ -1,8 +1,13 @@
 import { sumOf } from '#core';
+import { readTable } from '../maps/tables.js';
 import { indexSegments } from './segments.js';
 
 const MOST_ROADS = 3;
 const LEAST_SHARE = 0.05;
+
+const SHORT_NAMES = new Map(Object.entries(readTable('placeNames').roadShortNames));
+
+const asDriversSay = (name) => SHORT_NAMES.get(name.replaceAll('–', '-')) ?? name;
 
 /** The names of a map's main roads, and which of them each segment carries. */
 export function indexRoadNames(roads) {
@@ -21,5 +26,5 @@ export function mainRoadsOf(legs) {
   const leastKm = LEAST_SHARE * sumOf(legs, ({ km }) => km);
   const names = [...kmOn.keys()].filter((name) => kmOn.get(name) >= leastKm);
   const longest = names.toSorted((a, b) => kmOn.get(b) - kmOn.get(a)).slice(0, MOST_ROADS);
-  return names.filter((name) => longest.includes(name));
+  return names.filter((name) => longest.includes(name)).map(asDriversSay);
 }
