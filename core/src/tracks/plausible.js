@@ -17,8 +17,8 @@ export const isUsableFix = (fix) =>
   isPosition(fix) &&
   !(fix.accuracy > WORST_ACCURACY_M || fix.accuracy < 0);
 
-/** Whether a car could cover this much in this time, allowing for one fix's error. */
+/** Whether a car could cover this much in this time, allowing for one fix's error. Untimed, it could. */
 export const isDrivable = (metres, ms) =>
-  metres <= WORST_ACCURACY_M + (FASTEST_M_PER_S * ms) / 1000;
+  Number.isNaN(ms) || metres <= WORST_ACCURACY_M + (FASTEST_M_PER_S * ms) / 1000;
 
 export const canReach = (from, to) => isDrivable(metresBetween(from, to), to.t - from.t);

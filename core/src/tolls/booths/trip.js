@@ -1,7 +1,7 @@
 import { metresBetween } from '../../basics/geo.js';
 import { alignment, apart, headingBetween, toPlace } from '../plane.js';
 import { nearestPlaza, plazasBetween } from '../plazas.js';
-import { openAt } from '../trips.js';
+import { openAt, withinOnePlaza } from '../trips.js';
 
 /** Nearer to a booth than this, a car may be on the ramps and streets beyond it. */
 const CLEAR_OF_PLAZA_M = 1500;
@@ -40,6 +40,12 @@ function endOf(pass, tip, trip) {
   return { plaza: nearer, t: tip.t, open: openAt({ ...place, heading }) };
 }
 
+/** The ends at two different plazas, or null. */
+function pairOf(ends) {
+  if (ends.entry.plaza !== ends.exit.plaza) return ends;
+  return ends.entry.plaza.alonePaysTo ? null : withinOnePlaza(ends);
+}
+
 const bearingOn = (pass, plaza) => alignment(pass.heading, headingBetween(pass.plaza, plaza));
 
 /** A flat fare is owed for one booth, by a car that passed it along the road rather than across it. */
@@ -62,8 +68,8 @@ export function tripOfVisits(visits, { start, end }) {
   const isThrough = visits.length > 2;
   const entry = endOf(from.first, start, { inward: to.plaza, isThrough });
   const exit = endOf(to.last, end, { inward: from.plaza, isThrough });
-  const isPair = entry.plaza !== exit.plaza;
-  const ends = isPair ? { entry, exit } : endsFromOneBooth(from, entry, exit);
+  const pair = pairOf({ entry, exit });
+  const ends = pair ?? endsFromOneBooth(from, entry, exit);
   if (!ends || (from === to && !from.sure)) return null;
   const isSparse = to.last.leapt - from.first.leapt > MOSTLY * (to.last.driven - from.first.driven);
   return {
@@ -72,6 +78,6 @@ export function tripOfVisits(visits, { start, end }) {
     byBooths: true,
     // Lines cannot speak against a trip that has few points, or a plaza that the map lacks.
     unseen: isSparse || !from.plaza.mapped || !to.plaza.mapped,
-    reason: isPair && from.sure && to.sure ? undefined : 'booth',
+    reason: pair && from.sure && to.sure ? undefined : 'booth',
   };
 }

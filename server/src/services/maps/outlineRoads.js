@@ -37,14 +37,16 @@ function drawExpressway(sketch, { system, plazas }) {
   });
 }
 
-/** Joins two systems at their closest plazas on one level, where one of those ends its road. */
+/** Joins two systems at their closest plazas, where one of those ends its road. */
 function drawInterchanges(sketch, chains, plazas) {
   const systemOf = ({ expressway }) => chains.find(({ system }) => system.id === expressway).system;
-  const isBeneath = (a, b) => systemOf(b).elevated && systemOf(a).deck?.over.includes(a.name);
+  // Elevated roads meet the Skyway's deck, and each other only by way of it.
+  const cannotMeet = (a, b) =>
+    systemOf(b).elevated && (systemOf(a).elevated || systemOf(a).deck?.over.includes(a.name));
   const closest = new Map();
   for (const end of chains.flatMap((chain) => [chain.plazas[0], chain.plazas.at(-1)])) {
     for (const other of plazas.filter(({ expressway }) => expressway !== end.expressway)) {
-      if (isBeneath(end, other) || isBeneath(other, end)) continue;
+      if (cannotMeet(end, other) || cannotMeet(other, end)) continue;
       const pair = [end.expressway, other.expressway].sort().join();
       const metres = metresBetween(end, other);
       if (metres < (closest.get(pair)?.metres ?? INTERCHANGE_WITHIN_M))
