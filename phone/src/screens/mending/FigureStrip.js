@@ -9,7 +9,7 @@ const CAPPED = { maxFontSizeMultiplier: 1.3 };
 export default function FigureStrip({ figures }) {
   const styles = useStyles();
   return (
-    <Row style={styles.strip}>
+    <Row wrap style={styles.strip}>
       {figures.map(({ label, figure, detail }) => (
         <View
           key={label}
@@ -40,5 +40,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: CORNER.card,
     backgroundColor: colors.panel,
   },
-  column: { flex: 1 },
+  column: { flexGrow: 1, minWidth: '25%' },
 }));
