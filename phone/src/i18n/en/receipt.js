@@ -33,6 +33,8 @@ export default {
   tolls: {
     edit: 'Edit tolls',
     none: 'No tolls on this drive.',
+    byBoothsAlone:
+      'With no road map yet, passing near the booths counts as a toll. Remove any that you did not pay.',
     trip,
     amount: ({ fare }) => (fare == null ? 'fare unknown' : pesos(fare)),
     switchTo: (other) => `Switch to ${trip(other)}`,

@@ -1,15 +1,19 @@
 import { useState } from 'react';
+import Notice from '../../components/Notice';
 import TollLines from '../../components/tolls/TollLines';
 import Words from '../../components/Words';
 import text from '../../i18n';
+import { useTolls } from '../../stores/tolls';
 import EditableCard from './EditableCard';
 import TollsEditor from './TollsEditor';
 
-const { edit, none } = text.receipt.tolls;
+const { edit, none, byBoothsAlone } = text.receipt.tolls;
 
 export default function TollsCard({ drive }) {
   const [editing, setEditing] = useState(false);
   const { crossings } = drive;
+  const hasLines = useTolls().lines.length > 0;
+  const needsChecking = !hasLines && crossings.length > 0 && drive.status !== 'confirmed';
   return (
     <EditableCard
       title={text.common.tolls}
@@ -19,6 +23,7 @@ export default function TollsCard({ drive }) {
     >
       {crossings.length === 0 && <Words tone="quiet">{none}</Words>}
       {crossings.length > 0 && !editing && <TollLines crossings={crossings} />}
+      {needsChecking && <Notice message={byBoothsAlone} />}
       {editing && <TollsEditor drive={drive} />}
     </EditableCard>
   );
