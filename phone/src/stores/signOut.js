@@ -6,6 +6,8 @@ import { currentReplica } from './records';
 import { signOut } from './session';
 import { syncNow } from './sync';
 
+const countUnsynced = async () => Object.keys(await currentReplica().queue()).length;
+
 /** The account's data leaves the device with it, unless some of it has yet to reach the server. */
 export async function signOutSafely() {
   if (await claimRecording()) {
@@ -13,8 +15,9 @@ export async function signOutSafely() {
     await endDrive();
   }
   if (isOnline()) await syncNow();
-  const unsynced = Object.keys(await currentReplica().queue()).length;
+  const unsynced = await countUnsynced();
   const { plain, withUnsynced } = text.settings.signOut;
-  if (await ask(unsynced ? withUnsynced(unsynced) : plain))
-    await signOut({ keepData: unsynced > 0 });
+  if (!(await ask(unsynced ? withUnsynced(unsynced) : plain))) return;
+  // Another tab or a shortcut may have added something while the question was open.
+  await signOut({ keepData: Boolean((await claimRecording()) || (await countUnsynced())) });
 }

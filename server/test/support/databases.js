@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { cpSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import pg from 'pg';
 import { PROJECT_DIR } from '../../src/config.js';
+import { ensureDatabaseIn } from '../../src/database/blank.js';
 
 const { TEST_DATABASE_URL } = process.env;
 const BLANK = join(PROJECT_DIR, 'node_modules/.cache/blank-database');
@@ -22,12 +23,7 @@ async function runEmbedded(folder, statements) {
 
 /** PGlite takes seconds to make a database, so tests copy one that is made once. */
 export async function blankDatabase() {
-  if (existsSync(BLANK)) return BLANK;
-  mkdirSync(dirname(BLANK), { recursive: true });
-  const draft = mkdtempSync(`${BLANK}-`);
-  await runEmbedded(draft, 'select 1');
-  if (existsSync(BLANK)) removeFolder(draft);
-  else renameSync(draft, BLANK);
+  await ensureDatabaseIn(BLANK);
   return BLANK;
 }
 
