@@ -16,12 +16,15 @@ function ratesAt(vehicle, unitPrice) {
   return ratesFor({ vehicle, typed: { [kind]: { unitPrice } } });
 }
 
+function storedPoint({ lat, lng, t, resumed, extraM }) {
+  if (resumed) return { lat, lng, t, resumed };
+  return extraM ? { lat, lng, t, extraM } : { lat, lng, t };
+}
+
 function trackOf(points) {
   const problem = trackProblem(points);
   if (problem) throw new Refusal('bad_track', `A drive’s points ${problem}.`);
-  const track = points
-    .filter(isPosition)
-    .map(({ lat, lng, t, resumed }) => (resumed ? { lat, lng, t, resumed } : { lat, lng, t }));
+  const track = points.filter(isPosition).map(storedPoint);
   if (track.length === 0) throw new Refusal('no_points', 'A drive needs at least one point.');
   return track;
 }

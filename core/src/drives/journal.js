@@ -1,4 +1,4 @@
-import { packTrack, unpackTrack } from '../sync/packing.js';
+import { packExtras, packTrack, unpackTrack } from '../sync/packing.js';
 
 const PAGE_POINTS = 50;
 
@@ -9,33 +9,52 @@ const range = (from, to) => Array.from({ length: to - from }, (_, index) => from
  * rest, so that a fix rewrites one small value however long the drive is.
  */
 export function openJournal(storage, key) {
-  const pageKey = (page) => `${key}/${page}`;
+  const trackKey = (page) => `${key}/${page}`;
+  const extrasKey = (page) => `${key}/${page}/extras`;
   let known = null;
+
+  async function readPoints({ pages, tail, tailExtras, gauge }) {
+    const tracks = await storage.getMany(range(0, pages).map(trackKey));
+    const extras = await storage.getMany(range(0, pages).map(extrasKey));
+    const points = tracks
+      .flatMap((track, page) => (track ? unpackTrack(track, extras[page]) : []))
+      .concat(unpackTrack(tail, tailExtras));
+    if (gauge) points.at(-1).gauge = gauge;
+    return points;
+  }
 
   return {
     /** What is stored, unless it is what this journal last read or wrote. Another tab may have changed it. */
     async readNews() {
       const [head] = await storage.getMany([key]);
       if (head?.recording.id === known?.recording.id && head?.writes === known?.writes) return null;
-      const pages = head
-        ? [...(await storage.getMany(range(0, head.pages).map(pageKey))), head.tail]
-        : [];
-      const points = pages.flatMap((page) => unpackTrack(page ?? ''));
+      const points = head ? await readPoints(head) : [];
       known = head;
       return { recording: head?.recording ?? null, points };
     },
 
     /** The first `unchanged` points are as they were at the last write. */
     async write({ recording, points }, unchanged) {
-      const packPage = (page) =>
-        packTrack(points.slice(page * PAGE_POINTS, (page + 1) * PAGE_POINTS));
+      const pointsOn = (page) => points.slice(page * PAGE_POINTS, (page + 1) * PAGE_POINTS);
       // The last point can still move, so it never closes a page.
       const pages = Math.floor(Math.max(0, points.length - 1) / PAGE_POINTS);
       const firstStale = Math.min(pages, known?.pages ?? 0, Math.floor(unchanged / PAGE_POINTS));
-      const head = { recording, pages, tail: packPage(pages), writes: (known?.writes ?? 0) + 1 };
-      const stale = range(firstStale, pages).map((page) => [pageKey(page), packPage(page)]);
-      await storage.write({ ...Object.fromEntries(stale), [key]: head });
-      known = head;
+      const values = {};
+      for (let page = firstStale; page < pages; page += 1) {
+        values[trackKey(page)] = packTrack(pointsOn(page));
+        values[extrasKey(page)] = packExtras(pointsOn(page));
+      }
+      const tail = pointsOn(pages);
+      values[key] = {
+        recording,
+        pages,
+        tail: packTrack(tail),
+        tailExtras: packExtras(tail),
+        gauge: tail.at(-1)?.gauge,
+        writes: (known?.writes ?? 0) + 1,
+      };
+      await storage.write(values);
+      known = values[key];
     },
 
     async erase() {

@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '../basics/days.js';
 import { sumOf } from '../basics/lists.js';
 import { roundTo } from '../basics/numbers.js';
 import { extendTrack } from '../tracks/accept.js';
-import { lastMovedAt } from '../tracks/settle.js';
+import { lastMovedAt } from '../tracks/drift.js';
 import { openJournal } from './journal.js';
 import { MOST_TRACK_POINTS } from './schemas.js';
 
@@ -55,7 +55,7 @@ export function createRecorder({ storage, key, now = () => Date.now() }) {
       timely.slice(0, MOST_TRACK_POINTS - count).map(asStored),
       recording.spans.slice(1).map(({ from }) => from),
     );
-    if (points.length === count && points.at(-1) === tip) return;
+    if (unchanged >= count - 1 && points.length === count && points.at(-1) === tip) return;
     change({ activeAt: Math.max(recording.activeAt, lastMovedAt(points, unchanged)) }, unchanged);
   }
 

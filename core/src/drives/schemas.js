@@ -8,6 +8,7 @@ export const MOST_SPLIT_ROWS = 20;
 export const LONGEST_SPLIT_LABEL = 40;
 export const LONGEST_DRIVE_NOTE = 500;
 const MOST_LINES = 500;
+const MOST_EXTRA_M = 100_000;
 const LATEST_MS = Date.UTC(9999, 0);
 
 const isTrackPoint = (point) =>
@@ -19,11 +20,14 @@ const isTrackPoint = (point) =>
   point.t >= 0 &&
   point.t < LATEST_MS;
 
+const isMeasured = ({ extraM = 0 }) => Number.isFinite(extraM) && Math.abs(extraM) <= MOST_EXTRA_M;
+
 /** Why these are no track, or null. A plain loop, since joi takes seconds over a long drive. */
 export function trackProblem(points) {
   if (!Array.isArray(points)) return 'must be a list';
   if (points.length > MOST_TRACK_POINTS) return `can number at most ${MOST_TRACK_POINTS}`;
   if (!points.every(isTrackPoint)) return 'must each have a latitude, a longitude and a time';
+  if (!points.every(isMeasured)) return `must give any extraM in metres, up to ${MOST_EXTRA_M}`;
   const inOrder = points.every(({ t }, index) => index === 0 || t >= points[index - 1].t);
   return inOrder ? null : 'must be in order of time';
 }

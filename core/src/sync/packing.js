@@ -1,4 +1,5 @@
 import { Refusal } from '../basics/refusal.js';
+import { EXTRA_UNIT_M } from '../tracks/measure.js';
 
 const UNITS_PER_DEGREE = 1e6;
 const DIGITS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_';
@@ -41,17 +42,38 @@ export function packTrack(points) {
   return points.map(pack).join('');
 }
 
-export function unpackTrack(text) {
-  let at = 0;
-  function read() {
-    let number = 0;
-    for (let scale = 1; ; scale *= BASE) {
-      const value = DIGIT_VALUES[text.charCodeAt(at++)];
-      if (value === undefined) throw new Refusal('bad_track', 'A drive’s track is damaged.');
-      if (value < BASE) return number + value * scale;
+const hasExtra = (points) => points.some(({ extraM }) => extraM);
+
+/** Each point's `extraM`. It is a text of its own, so that a reader of tracks can pass it over. */
+export const packExtras = (points) =>
+  points.map(({ extraM = 0 }) => written(unsigned(Math.round(extraM / EXTRA_UNIT_M)))).join('');
+
+const damaged = () => new Refusal('bad_track', 'A drive’s track is damaged.');
+
+function numbersIn(text) {
+  const numbers = [];
+  let number = 0;
+  let scale = 1;
+  for (let at = 0; at < text.length; at += 1) {
+    const value = DIGIT_VALUES[text.charCodeAt(at)];
+    if (value === undefined) throw damaged();
+    if (value < BASE) {
+      numbers.push(number + value * scale);
+      number = 0;
+      scale = 1;
+    } else {
       number += (value - BASE) * scale;
+      scale *= BASE;
     }
   }
+  if (scale > 1) throw damaged();
+  return numbers;
+}
+
+export function unpackTrack(text, extrasText) {
+  const [numbers, extras] = [text, extrasText ?? ''].map(numbersIn);
+  const count = numbers.length / 3;
+  if (!Number.isInteger(count) || (extrasText && extras.length !== count)) throw damaged();
 
   const [north, east, clock] = [0, 1, 2].map(() => {
     let last = 0;
@@ -59,21 +81,28 @@ export function unpackTrack(text) {
     return (surprise) => (last += step += signed(surprise));
   });
   const points = [];
-  while (at < text.length) {
-    const lat = north(read()) / UNITS_PER_DEGREE;
-    const lng = east(read()) / UNITS_PER_DEGREE;
-    const flagged = read();
-    const t = clock(Math.floor(flagged / 2));
-    points.push(flagged % 2 ? { lat, lng, t, resumed: true } : { lat, lng, t });
+  for (let index = 0; index < count; index += 1) {
+    const flagged = numbers[3 * index + 2];
+    const point = {
+      lat: north(numbers[3 * index]) / UNITS_PER_DEGREE,
+      lng: east(numbers[3 * index + 1]) / UNITS_PER_DEGREE,
+      t: clock(Math.floor(flagged / 2)),
+    };
+    if (flagged % 2) point.resumed = true;
+    if (extras[index]) point.extraM = EXTRA_UNIT_M * signed(extras[index]);
+    points.push(point);
   }
   return points;
 }
 
-const convertTracks = ({ points, spareTracks }, convert) => ({
-  ...(points != null && { points: convert(points) }),
+const convertTracks = ({ points, spareTracks, extras }, convert) => ({
+  ...(points != null && { points: convert(points, extras?.points) }),
   ...(spareTracks && {
     spareTracks: Object.fromEntries(
-      Object.entries(spareTracks).map(([name, track]) => [name, convert(track)]),
+      Object.entries(spareTracks).map(([name, track]) => [
+        name,
+        convert(track, extras?.spareTracks?.[name]),
+      ]),
     ),
   }),
 });
@@ -81,9 +110,10 @@ const convertTracks = ({ points, spareTracks }, convert) => ({
 /** The drive with `packedTracks` in place of its `points` and `spareTracks`. */
 export function packDrive(drive) {
   const { points, spareTracks, ...summary } = drive;
-  return points || spareTracks
-    ? { ...summary, packedTracks: convertTracks(drive, packTrack) }
-    : drive;
+  if (!points && !spareTracks) return drive;
+  const hasExtras = [points ?? [], ...Object.values(spareTracks ?? {})].some(hasExtra);
+  const extras = hasExtras && { extras: convertTracks(drive, packExtras) };
+  return { ...summary, packedTracks: { ...convertTracks(drive, packTrack), ...extras } };
 }
 
 export function unpackDrive(drive) {

@@ -10,14 +10,15 @@ export const MOST_CHANGES = 5000;
 export const LOST_VERSION_DAYS = 30;
 
 /** About half a million points, kept and trimmed together. */
-const LONGEST_PACKED_TRACKS = 3_000_000;
+const LONGEST_PACKED_TRACKS = 4_000_000;
 const LARGEST_SUMMARY = 500_000;
 
 const packedTrack = Joi.string().allow('');
-const packedTracksSchema = Joi.object({
+const packedTexts = Joi.object({
   points: packedTrack,
   spareTracks: Joi.object().pattern(Joi.string(), packedTrack),
-}).label('packedTracks');
+});
+const packedTracksSchema = packedTexts.keys({ extras: packedTexts }).label('packedTracks');
 
 const deletionSchema = recordSchema({
   deletedAt: field.datetime.required(),

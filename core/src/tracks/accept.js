@@ -1,14 +1,14 @@
 import { metresBetween } from '../basics/geo.js';
 import { SHORTEST_STEP_M } from './distance.js';
+import { isDrift, samePlace } from './drift.js';
+import { firstPoint, passedBy, stepFromDrift, stepFromPlace, stepFromStart } from './measure.js';
 import { canReach, isUsableFix } from './plausible.js';
-import { samePlace, settledTip } from './settle.js';
-import { mostShiftM } from './straighten.js';
 
 const KEEP_AFTER_MS = 5000;
 const JUMP_BELIEVED_AFTER_MS = 15_000;
 
-const pointOf = ({ lat, lng, t }) => ({ lat, lng, t });
-const resuming = (fix) => ({ ...pointOf(fix), resumed: true });
+const byTime = (a, b) => a.t - b.t;
+const resuming = (fix) => ({ ...firstPoint(fix), resumed: true });
 const spansBreak = (breaks, from, to) => breaks.some((t) => from.t < t && t <= to.t);
 
 /** How many points come no later than `t`. */
@@ -34,7 +34,7 @@ function isNews(points, fix) {
   if (!canReach(before, fix)) return false;
   if (fix.t - before.t >= KEEP_AFTER_MS) return true;
   const held = count > 1 && samePlace(points[count - 2], before);
-  return !held && metresBetween(before, fix) >= SHORTEST_STEP_M + mostShiftM(fix);
+  return !held && metresBetween(before, fix) >= SHORTEST_STEP_M;
 }
 
 /**
@@ -47,7 +47,7 @@ function takeJump(points, fix, breaks) {
   if (tip.resumed && before && canReach(before, fix)) {
     points.pop();
     const paused = canReach(before, tip) || spansBreak(breaks, before, tip);
-    points.push(paused ? resuming(fix) : pointOf(fix));
+    points.push(paused ? resuming(fix) : firstPoint(fix));
   } else if (!before || fix.t - tip.t > JUMP_BELIEVED_AFTER_MS) {
     points.push(resuming(fix));
   }
@@ -56,40 +56,61 @@ function takeJump(points, fix, breaks) {
 /** A phone's first fix can be the place where it was last used. */
 function dropStrayStart(points) {
   if (points.length === 3 && points[1].resumed && !canReach(points[0], points[1])) {
-    points.splice(0, 2, pointOf(points[1]));
+    points.splice(0, 2, firstPoint(points[1]));
   }
+}
+
+function stepOn(points, fix) {
+  const tip = points[points.length - 1];
+  const before = points[points.length - 2];
+  if (!before || tip.resumed) return stepFromStart(tip, fix);
+  return (isDrift(points, fix) ? stepFromDrift : stepFromPlace)(before, tip, fix);
 }
 
 function append(points, fix, breaks) {
   const tip = points[points.length - 1];
-  if (!tip) points.push(pointOf(fix));
+  if (!tip) points.push(firstPoint(fix));
   else if (fix.t === tip.t) return;
   else if (spansBreak(breaks, tip, fix)) points.push(resuming(fix));
   else if (!canReach(tip, fix)) takeJump(points, fix, breaks);
   else if (fix.t - tip.t >= KEEP_AFTER_MS || metresBetween(tip, fix) >= SHORTEST_STEP_M) {
-    const settled = settledTip(points, fix);
-    // Holding a point back must not turn the step after it into a jump.
-    if (canReach(settled, fix)) points[points.length - 1] = settled;
-    points.push(pointOf(fix));
+    points.splice(-1, 1, ...stepOn(points, fix));
     dropStrayStart(points);
-  }
+  } else points[points.length - 1] = passedBy(tip, fix);
 }
 
 /**
- * Removes the points from index `from` on, and gives them as fixes to be judged again after a late
- * one. They borrow its accuracy. One that was `held` has no place of its own, and follows the track.
+ * Points that were `taken` off the end of a track, as fixes to be judged again after a late one. They
+ * borrow its accuracy. One that was `held` has no place of its own, and follows the track.
  */
-function takeBack(points, from, { accuracy, resumedAt }) {
-  const taken = points.splice(from);
-  return taken.map((point, index) => {
-    const before = taken[index - 1] ?? points.at(-1);
+const asFixes = (taken, last, { accuracy, resumedAt }) =>
+  taken.map((point, index) => {
+    const before = taken[index - 1] ?? last;
     return {
       ...point,
+      index,
       accuracy,
       held: before && samePlace(before, point),
       afterBreak: before && point.resumed && !spansBreak(resumedAt, before, point),
     };
   });
+
+const samePoint = (a, b) => a && b && a.t === b.t && samePlace(a, b);
+
+/** Fits in `news` that begins before the track's end. Once the two tracks meet again, the old one stands. */
+function insert(points, news, resumedAt) {
+  const taken = points.splice(countUpTo(points, news[0].t));
+  const later = asFixes(taken, points.at(-1), { accuracy: news[0].accuracy, resumedAt });
+  const breaks = resumedAt.concat(later.filter(({ afterBreak }) => afterBreak).map(({ t }) => t));
+  for (const fix of later.concat(news).sort(byTime)) {
+    append(points, fix.held ? { ...fix, ...points.at(-1), t: fix.t } : fix, breaks);
+    const met = taken[fix.index - 1];
+    if (fix.t > news.at(-1).t && points.at(-1).t === fix.t && samePoint(points.at(-2), met)) {
+      points.pop();
+      taken.slice(fix.index).forEach((point) => points.push(point));
+      return;
+    }
+  }
 }
 
 /**
@@ -97,16 +118,12 @@ function takeBack(points, from, { accuracy, resumedAt }) {
  * `resumedAt` holds the times at which recording went on after a pause.
  */
 export function extendTrack(points, fixes, resumedAt = []) {
-  const news = fixes.filter((fix) => isUsableFix(fix) && isNews(points, fix));
+  const news = fixes.filter((fix) => isUsableFix(fix) && isNews(points, fix)).sort(byTime);
   if (news.length === 0) return points.length;
   const [start] = points;
-  const earliest = news.reduce((least, { t }) => Math.min(least, t), Infinity);
-  const kept = countUpTo(points, earliest);
-  const later = takeBack(points, kept, { accuracy: news[0].accuracy, resumedAt });
-  const breaks = resumedAt.concat(later.filter(({ afterBreak }) => afterBreak).map(({ t }) => t));
-  for (const fix of later.concat(news).sort((a, b) => a.t - b.t)) {
-    append(points, fix.held ? { ...fix, ...points.at(-1), t: fix.t } : fix, breaks);
-  }
+  const kept = countUpTo(points, news[0].t);
+  if (kept < points.length) insert(points, news, resumedAt);
+  else for (const fix of news) append(points, fix, resumedAt);
   return points[0] === start ? Math.max(0, kept - 1) : 0;
 }
 

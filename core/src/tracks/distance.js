@@ -5,8 +5,9 @@ export const SHORTEST_STEP_M = 20;
 
 /**
  * Makes a function that takes each point in turn, with the one after it, and gives the km so far.
- * A recorded track's steps are nil or at least `SHORTEST_STEP_M`, so for it this is their plain sum.
- * In unfiltered points, shorter steps are measured as one, and a stray point is passed over.
+ * A recorded track's steps are nil or at least `SHORTEST_STEP_M`, so for it this is their plain sum,
+ * with each point's `extraM`. In unfiltered points, shorter steps are measured as one, and a stray
+ * point is passed over.
  */
 export function createOdometer() {
   let anchor = null;
@@ -29,7 +30,10 @@ export function createOdometer() {
     if (jumps && next && canReach(previous, next)) return;
     // In a tunnel some receivers repeat their last position, and then catch up at once.
     if (isDrivable(step, point.t - frozenSince)) {
-      beyond = Math.max(beyond, previous === anchor ? step : metresBetween(anchor, point));
+      const reach = Math.max(beyond, previous === anchor ? step : metresBetween(anchor, point));
+      // However much is taken off a step, the count never runs backwards.
+      if (point.extraM) toAnchor += Math.max(point.extraM, beyond - reach);
+      beyond = reach;
       if (beyond >= SHORTEST_STEP_M) restartAt(point);
     } else restartAt(point);
     if (step > 0) frozenSince = point.t;

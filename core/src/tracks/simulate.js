@@ -50,12 +50,14 @@ function walkerOf(path) {
 
 /**
  * The raw fixes of a drive along `path`. `errorM` and `jitterM` are standard deviations on each
- * axis; with both 0 the fixes lie on the path. Stops and crawls fall at random places.
+ * axis; with both 0 the fixes lie on the path. `speedError` is that of the speed, in m/s. Stops and
+ * crawls fall at random places.
  */
 export function simulateDrive(path, options = {}) {
   const { seed = 1, errorM = 5, jitterM = 2, everySeconds = 1, speedKmh = 80 } = options;
   const { stops = 2, crawls = 1, startAt = Date.parse('2026-12-01T01:00:00Z') } = options;
-  const random = seededRandom(seed);
+  const { speedError = errorM && 0.3 } = options;
+  const [random, speedRandom] = [seed, ~seed].map(seededRandom);
   const { length, placeAt } = walkerOf(path);
   const somewhere = (count) => Array.from({ length: count }, () => random() * length);
   const stopsAhead = somewhere(stops).sort((a, b) => a - b);
@@ -78,7 +80,7 @@ export function simulateDrive(path, options = {}) {
       lng: lng + east() / (METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE)),
       t: startAt + Math.round(seconds * 1000),
       accuracy: Math.max(errorM, 3),
-      speed,
+      speed: Math.max(0, (metres === length ? 0 : speed) + speedError * gaussian(speedRandom)),
     });
     if (metres === length) return fixes;
     metres = Math.min(length, metres + speed * everySeconds);

@@ -5,11 +5,11 @@ import {
   createDrive,
   HOUR_MS,
   MINUTE_MS,
-  packTrack,
+  packDrive,
   planCostOf,
   pointsOfPolyline,
   simulateDrive,
-  unpackTrack,
+  unpackDrive,
 } from '#core';
 import { findRoutes } from '../services/routing/routes.js';
 import { tollsOf } from '../services/tolls/body.js';
@@ -79,7 +79,7 @@ export async function sampleDrives(map, { sedan, ev }, now) {
     [sedan, stretchOf(toBaguio, 0.65, 1, 35), cutInThree],
   ];
   return drives.map(([car, fixes, note], index) => {
-    const points = unpackTrack(packTrack(acceptFixes([], fixes)));
+    const { points } = unpackDrive(packDrive({ points: acceptFixes([], fixes) }));
     return {
       ...createDrive({ id: `sample-drive-${index}`, ...car, points, tolls: tollsOf(map) }),
       note,

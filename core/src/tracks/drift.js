@@ -1,24 +1,22 @@
 import { metresBetween } from '../basics/geo.js';
 import { SHORTEST_STEP_M } from './distance.js';
-import { straightened } from './straighten.js';
+import { isDrivable } from './plausible.js';
+import { hasSpeed, STANDSTILL_M_PER_S, WANDER_MS, wanderedShare } from './receiver.js';
 
-const WANDER_MS = 30_000;
 const FULLY_WANDERED_MS = 4 * WANDER_MS;
 const DRIFT_PER_ACCURACY = 5;
 const LEAST_DRIFT_M = 30;
 const MOST_DRIFT_M = 100;
-const STANDSTILL_M_PER_S = 0.3;
 
 export const samePlace = (a, b) => a.lat === b.lat && a.lng === b.lng;
 
-/** A receiver's speed comes from Doppler shift, so it stays true while its position drifts. */
-const reportsStandstill = ({ speed }) => speed !== null && speed >= 0 && speed < STANDSTILL_M_PER_S;
+const reportsStandstill = (fix) => hasSpeed(fix) && fix.speed < STANDSTILL_M_PER_S;
 
 /** How far a still phone's position can wander: little in a second, its full error in a minute. */
 function driftM(fix, ms) {
   const byAccuracy = Math.max(LEAST_DRIFT_M, DRIFT_PER_ACCURACY * (fix.accuracy ?? 0));
   const full = reportsStandstill(fix) ? MOST_DRIFT_M : Math.min(MOST_DRIFT_M, byAccuracy);
-  return Math.max(SHORTEST_STEP_M, full * Math.sqrt(1 - Math.exp(-ms / WANDER_MS)));
+  return Math.max(SHORTEST_STEP_M, full * Math.sqrt(wanderedShare(ms)));
 }
 
 /** The index at which the track reached the place of `points[index]`. A long stay is not walked whole. */
@@ -36,19 +34,16 @@ function arrivalIndex(points, index) {
   return first;
 }
 
-/**
- * The last point's final form, now that the next fix is known. It goes back to the place before it
- * if it may be mere drift, and is otherwise straightened.
- */
-export function settledTip(points, fix) {
+/** Whether the last point may be mere drift from the place before it, now that the next fix is known. */
+export function isDrift(points, fix) {
   const tip = points[points.length - 1];
   const before = points[points.length - 2];
-  if (!before || tip.resumed) return tip;
-  const arrival = arrivalIndex(points, points.length - 2);
-  if (metresBetween(before, tip) < driftM(fix, tip.t - points[arrival].t)) {
-    return { lat: before.lat, lng: before.lng, t: tip.t };
-  }
-  return straightened(points[arrival - 1], before, tip, fix);
+  const arrivedAt = points[arrivalIndex(points, points.length - 2)].t;
+  return (
+    metresBetween(before, tip) < driftM(fix, tip.t - arrivedAt) &&
+    // Holding a point back must not turn the step after it into a jump.
+    isDrivable(metresBetween(before, fix), fix.t - tip.t)
+  );
 }
 
 /** The time of the last settled point from index `from` on that the car had moved to, or 0. */
