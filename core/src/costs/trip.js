@@ -14,25 +14,28 @@ export const energyLines = (distanceKm, rates) =>
 /** The known fares. A crossing whose `fare` is null adds nothing and leaves the total incomplete. */
 export const tollTotalOf = (crossings) => sumPesos(crossings.map(({ fare }) => fare ?? 0));
 
+export const tollSumOf = (crossings) => ({
+  tollTotal: tollTotalOf(crossings),
+  lacksFare: crossings.some(({ fare }) => fare == null),
+});
+
 /** The sums of the lines that a screen shows. `fuelCost` is null, never zero, when no line has a cost. */
-export function totalsOf({ energy, crossings, passengers = 1 }) {
+export function totalsOf({ energy, crossings, tollSum = tollSumOf(crossings), passengers = 1 }) {
   const costs = energy.map(({ cost }) => cost).filter((cost) => cost != null);
   const fuelCost = costs.length ? sumPesos(costs) : null;
-  const tollTotal = tollTotalOf(crossings);
+  const { tollTotal, lacksFare } = tollSum;
   const total = sumPesos([fuelCost ?? 0, tollTotal]);
   return {
     fuelCost,
     tollTotal,
     total,
     perPassenger: roundPesos(total / passengers),
-    incomplete:
-      fuelCost == null ||
-      costs.length < energy.length ||
-      crossings.some(({ fare }) => fare == null),
+    incomplete: fuelCost == null || costs.length < energy.length || lacksFare,
   };
 }
 
-export function costTrip({ distanceKm, crossings = [], rates, passengers }) {
+/** A caller that costs the same crossings over and over can give their `tollSum` instead. */
+export function costTrip({ distanceKm, crossings = [], tollSum, rates, passengers }) {
   const energy = energyLines(distanceKm, rates);
-  return { energy, ...totalsOf({ energy, crossings, passengers }) };
+  return { energy, ...totalsOf({ energy, crossings, tollSum, passengers }) };
 }

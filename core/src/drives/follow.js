@@ -1,31 +1,39 @@
+import { remembered } from '../basics/remember.js';
+import { tollSumOf } from '../costs/trip.js';
 import { createCrossingReader } from '../tolls/index.js';
 import { countUpTo } from '../tracks/accept.js';
 import { createOdometer } from '../tracks/distance.js';
 import { createSketch } from '../tracks/sketch.js';
+
+const sumOnce = remembered(tollSumOf);
 
 function startReading(tolls, options) {
   const odometer = createOdometer();
   const tollReader = createCrossingReader(tolls, options);
   const sketch = createSketch();
   let readUntil = -Infinity;
+  let next = 0;
   let distanceKm = 0;
 
   return function read(points) {
+    if (points[next - 1]?.t !== readUntil) next = countUpTo(points, readUntil);
     // The last point waits, since the next fix can still move it.
-    for (let index = countUpTo(points, readUntil); index < points.length - 1; index += 1) {
-      const point = points[index];
+    for (; next < points.length - 1; next += 1) {
+      const point = points[next];
       distanceKm = odometer(point);
       tollReader.push(point);
       sketch.push(point);
       readUntil = point.t;
     }
-    return { distanceKm, crossings: tollReader.crossings(), line: sketch.upTo(points.slice(-1)) };
+    const crossings = tollReader.crossings();
+    return { distanceKm, crossings, tollSum: sumOnce(crossings), line: sketch.upTo(points.at(-1)) };
   };
 }
 
 /**
- * Makes a function that gives `{ distanceKm, crossings, line }` of a growing track, reading only
- * its new points. A fix that comes late is passed over here, and counts on the receipt.
+ * Makes a function that gives `{ distanceKm, crossings, tollSum, line }` of a growing track, reading
+ * only its new points. A list stays the same array until it is worth drawing again. A fix that comes
+ * late is passed over here, and counts on the receipt.
  */
 export function followTrack(tolls, options) {
   let read;

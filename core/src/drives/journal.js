@@ -1,4 +1,4 @@
-import { packExtras, packTrack, unpackTrack } from '../sync/packing.js';
+import { createPacker, unpackTrack } from '../sync/packing.js';
 
 const PAGE_POINTS = 50;
 
@@ -12,6 +12,7 @@ export function openJournal(storage, key) {
   const trackKey = (page) => `${key}/${page}`;
   const extrasKey = (page) => `${key}/${page}/extras`;
   let known = null;
+  let packing = {};
 
   async function readPoints({ pages, tail, tailExtras, gauge }) {
     const tracks = await storage.getMany(range(0, pages).map(trackKey));
@@ -23,34 +24,40 @@ export function openJournal(storage, key) {
     return points;
   }
 
+  function packPage(page, points, unchanged) {
+    if (packing.page !== page) packing = { page, pack: createPacker() };
+    const from = page * PAGE_POINTS;
+    return packing.pack(points.slice(from, from + PAGE_POINTS), Math.max(0, unchanged - from));
+  }
+
   return {
     /** What is stored, unless it is what this journal last read or wrote. Another tab may have changed it. */
     async readNews() {
       const [head] = await storage.getMany([key]);
       if (head?.recording.id === known?.recording.id && head?.writes === known?.writes) return null;
       const points = head ? await readPoints(head) : [];
-      known = head;
+      [known, packing] = [head, {}];
       return { recording: head?.recording ?? null, points };
     },
 
     /** The first `unchanged` points are as they were at the last write. */
     async write({ recording, points }, unchanged) {
-      const pointsOn = (page) => points.slice(page * PAGE_POINTS, (page + 1) * PAGE_POINTS);
       // The last point can still move, so it never closes a page.
       const pages = Math.floor(Math.max(0, points.length - 1) / PAGE_POINTS);
       const firstStale = Math.min(pages, known?.pages ?? 0, Math.floor(unchanged / PAGE_POINTS));
       const values = {};
       for (let page = firstStale; page < pages; page += 1) {
-        values[trackKey(page)] = packTrack(pointsOn(page));
-        values[extrasKey(page)] = packExtras(pointsOn(page));
+        const { track, extras } = packPage(page, points, unchanged);
+        values[trackKey(page)] = track;
+        values[extrasKey(page)] = extras;
       }
-      const tail = pointsOn(pages);
+      const { track, extras } = packPage(pages, points, unchanged);
       values[key] = {
         recording,
         pages,
-        tail: packTrack(tail),
-        tailExtras: packExtras(tail),
-        gauge: tail.at(-1)?.gauge,
+        tail: track,
+        tailExtras: extras,
+        gauge: points.at(-1)?.gauge,
         writes: (known?.writes ?? 0) + 1,
       };
       await storage.write(values);
@@ -59,7 +66,7 @@ export function openJournal(storage, key) {
 
     async erase() {
       await storage.erase(await storage.keys(key));
-      known = null;
+      [known, packing] = [null, {}];
     },
   };
 }

@@ -20,33 +20,46 @@ function written(number) {
   return text + DIGITS[left];
 }
 
+const ORIGIN = { lat: 0, lng: 0, t: 0 };
+
+const surprise = (value, last, earlier, scale) =>
+  unsigned(Math.round(value * scale) - 2 * Math.round(last * scale) + Math.round(earlier * scale));
+
 /**
- * A track as text, to 0.11 m and 1 ms. Each figure is written as its difference from a steady
- * course, which for a car is one or two digits. A time's lowest bit is `resumed`.
+ * A point of a track as text, to 0.11 m and 1 ms. Each figure is written as its difference from a
+ * steady course, which for a car is one or two digits. A time's lowest bit is `resumed`.
  */
-export function packTrack(points) {
-  const [north, east, clock] = [0, 1, 2].map(() => {
-    let last = 0;
-    let step = 0;
-    return (value) => {
-      const surprise = Math.round(value) - last - step;
-      step += surprise;
-      last += step;
-      return unsigned(surprise);
-    };
-  });
-  const pack = ({ lat, lng, t, resumed }) =>
-    written(north(lat * UNITS_PER_DEGREE)) +
-    written(east(lng * UNITS_PER_DEGREE)) +
-    written(2 * clock(t) + (resumed ? 1 : 0));
-  return points.map(pack).join('');
+function packPoint({ lat, lng, t, resumed }, index, points) {
+  const last = index > 0 ? points[index - 1] : ORIGIN;
+  const earlier = index > 1 ? points[index - 2] : ORIGIN;
+  return (
+    written(surprise(lat, last.lat, earlier.lat, UNITS_PER_DEGREE)) +
+    written(surprise(lng, last.lng, earlier.lng, UNITS_PER_DEGREE)) +
+    written(2 * surprise(t, last.t, earlier.t, 1) + (resumed ? 1 : 0))
+  );
 }
+
+const packExtra = ({ extraM = 0 }) => written(unsigned(Math.round(extraM / EXTRA_UNIT_M)));
+
+export const packTrack = (points) => points.map(packPoint).join('');
+
+/** Each point's `extraM`. It is a text of its own, so that a reader of tracks can pass it over. */
+const packExtras = (points) => points.map(packExtra).join('');
 
 const hasExtra = (points) => points.some(({ extraM }) => extraM);
 
-/** Each point's `extraM`. It is a text of its own, so that a reader of tracks can pass it over. */
-export const packExtras = (points) =>
-  points.map(({ extraM = 0 }) => written(unsigned(Math.round(extraM / EXTRA_UNIT_M)))).join('');
+/** Makes a function that packs a growing track, all but the points that are `unchanged` since its last call. */
+export function createPacker() {
+  const [track, extras] = [[], []];
+  return (points, unchanged) => {
+    track.length = extras.length = Math.min(track.length, unchanged);
+    for (let index = track.length; index < points.length; index += 1) {
+      track.push(packPoint(points[index], index, points));
+      extras.push(packExtra(points[index]));
+    }
+    return { track: track.join(''), extras: extras.join('') };
+  };
+}
 
 const damaged = () => new Refusal('bad_track', 'A drive’s track is damaged.');
 
@@ -78,7 +91,7 @@ export function unpackTrack(text, extrasText) {
   const [north, east, clock] = [0, 1, 2].map(() => {
     let last = 0;
     let step = 0;
-    return (surprise) => (last += step += signed(surprise));
+    return (number) => (last += step += signed(number));
   });
   const points = [];
   for (let index = 0; index < count; index += 1) {

@@ -10,7 +10,8 @@ import { crossingOf } from './trips.js';
 
 /** Points are read this far apart: nearer ones add work, and repeat the same error. */
 const SAMPLE_M = { usual: 60, plainRoad: 180 };
-const UPDATE_MS = 30_000;
+/** On one road, all that can change is the plaza nearest to an open end. */
+const UPDATE_MS = { usual: 30_000, sameRoad: 120_000 };
 /** A break that the car did not move in hides no road. */
 const UNMOVED_M = 30;
 
@@ -20,24 +21,28 @@ const squareDegrees = (metres) => (metres / METRES_PER_DEGREE) ** 2;
 const isCredible = ({ reason, fare }) => reason !== 'booth' || fare !== null;
 
 /**
- * Reads a track point by point, at a cost that does not grow with it. `crossings()` may be half
- * a minute behind, but not on a booth; `finish()` gives those of the whole track.
+ * Reads a track point by point, at a cost that does not grow with it. `crossings()` may be up to
+ * `UPDATE_MS` behind, but not on reaching a plaza; `finish()` gives those of the whole track.
  */
 export function createCrossingReader(tolls, options) {
   const planned = options?.plannedCrossings ?? [];
   const earlier = [];
-  let day, stretch, sampled, latest;
+  let day, stretch, sampled, latest, lastPlaza;
   let shown = [];
   let nextSample = squareDegrees(SAMPLE_M.usual);
-  let shownAt = -Infinity;
+  let lookedAt = -Infinity;
+  let shownFor = null;
 
   const priced = remembered((trip) =>
     priceCrossing(crossingOf(withLevel(trip, planned)), tolls, day),
   );
 
   function sample(point) {
-    const passedBooth = stretch.take(point);
-    if (passedBooth) shownAt = -Infinity;
+    const plaza = stretch.take(point);
+    if (plaza) {
+      if (plaza !== lastPlaza) lookedAt = -Infinity;
+      [lastPlaza, shownFor] = [plaza, null];
+    }
     sampled = point;
     nextSample = squareDegrees(stretch.isPlain() ? SAMPLE_M.plainRoad : SAMPLE_M.usual);
   }
@@ -66,8 +71,16 @@ export function createCrossingReader(tolls, options) {
   function update() {
     const trips = [...earlier, ...(stretch?.trips() ?? [])];
     shown = joinOpenCrossings(trips.map(priced).filter(isCredible), tolls, day);
-    shownAt = latest?.t;
     return shown;
+  }
+
+  function crossings() {
+    if (!stretch || latest.t - lookedAt < UPDATE_MS.usual) return shown;
+    lookedAt = latest.t;
+    const course = stretch.course();
+    if (course === shownFor?.course && latest.t - shownFor.t < UPDATE_MS.sameRoad) return shown;
+    shownFor = { course, t: latest.t };
+    return update();
   }
 
   function finish() {
@@ -75,7 +88,7 @@ export function createCrossingReader(tolls, options) {
     return update();
   }
 
-  return { push, crossings: () => (latest?.t - shownAt >= UPDATE_MS ? update() : shown), finish };
+  return { push, crossings, finish };
 }
 
 /** A track's crossings, priced on its date. `plannedCrossings` settle a doubt about stacked roads. */

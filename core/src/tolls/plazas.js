@@ -1,7 +1,7 @@
 import { metresBetween } from '../basics/geo.js';
 import { ascending, groupBy, sumOf } from '../basics/lists.js';
 import { remembered } from '../basics/remember.js';
-import { apart, toPlane } from './plane.js';
+import { toPlane } from './plane.js';
 import { placesOfPlaza } from './tables.js';
 
 function linkSystem(written, ownPlazas, editions) {
@@ -57,16 +57,21 @@ export const plazasOf = (tolls, expressway) =>
     .sort((a, b) => ascending(a.name, b.name));
 
 export function nearestPlaza(plazas, place) {
-  const here = toPlane(place);
-  let nearest = { plaza: null, metres: Infinity };
+  const { x, y } = toPlane(place);
+  let nearest = null;
+  let least = Infinity;
   for (const plaza of plazas) {
     if (plaza.midway) continue;
-    for (const spot of plaza.spots) {
-      const metres = apart(spot, here);
-      if (metres < nearest.metres) nearest = { plaza, metres };
+    const { spots } = plaza;
+    for (let index = 0; index < spots.length; index += 1) {
+      const east = spots[index].x - x;
+      const north = spots[index].y - y;
+      if (east * east + north * north >= least) continue;
+      least = east * east + north * north;
+      nearest = plaza;
     }
   }
-  return nearest;
+  return { plaza: nearest, metres: Math.sqrt(least) };
 }
 
 /** A system's plazas as reached from its deck, or from the ground. */

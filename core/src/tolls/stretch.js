@@ -40,7 +40,7 @@ export function readStretch(firstPoint, tolls, plannedCrossings) {
   });
   matcher.take(last, last);
 
-  /** Returns whether the step to this point passed a booth. */
+  /** Returns the last plaza whose booth the step to this point passed, if any. */
   function take(point) {
     const { x, y } = toPlane(point);
     const step = apart(last, { x, y });
@@ -54,7 +54,7 @@ export function readStretch(firstPoint, tolls, plannedCrossings) {
     }
     matcher.take(sample, last);
     last = sample;
-    return passes.length > 0;
+    return passes.at(-1)?.plaza;
   }
 
   function trips() {
@@ -64,5 +64,5 @@ export function readStretch(firstPoint, tolls, plannedCrossings) {
     return [...pairs, ...unpaired].sort((a, b) => a.entry.t - b.entry.t);
   }
 
-  return { take, trips, isPlain: matcher.isPlain };
+  return { take, trips, course: matcher.course, isPlain: matcher.isPlain };
 }

@@ -70,15 +70,23 @@ export function createMatcher(network, { isPlanned, onRide }) {
     on = spots;
   }
 
-  /** The rides not yet given to `onRide`, were the stretch to stop here. */
-  function rides() {
+  /** The likeliest account, were the stretch to stop here. */
+  function likeliest() {
     const [bestOn, bestOff] = [cheapest(on), cheapest(off)];
-    const isOn = bestOn && bestOn.cost + COST.tip < bestOff.cost;
-    return ridesOf(isOn ? looseMark(bestOn.trail, bestOn) : bestOff?.trail);
+    return bestOn && bestOn.cost + COST.tip < bestOff.cost ? bestOn : bestOff;
   }
+
+  /** The rides not yet given to `onRide`. */
+  function rides() {
+    const best = likeliest();
+    return ridesOf(on.includes(best) ? looseMark(best.trail, best) : best?.trail);
+  }
+
+  /** A value that stays the same for as long as the car keeps to one road, or off them all. */
+  const course = () => likeliest()?.trail ?? null;
 
   /** Whether the car is on a line with no other road near it. */
   const isPlain = () => on.length === 1 && off.length === 1 && on[0].cost < off[0].cost;
 
-  return { take, rides, isPlain };
+  return { take, rides, course, isPlain };
 }

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import text from '../../i18n';
 import { useTolls } from '../../stores/tolls';
 import RouteMap from '../map/RouteMap';
 
 /** A track with its plazas. While it is `live`, its last point is where the car is now. */
-export default function DriveMap({ points, crossings, live, height, as: Map = RouteMap }) {
+function DriveMap({ points, crossings, live, height, as: Map = RouteMap }) {
   const passed = crossings.flatMap(({ entryPlazaId, exitPlazaId }) => [entryPlazaId, exitPlazaId]);
   const plazas = useTolls()
     .plazas.filter(({ id, lat }) => lat != null && passed.includes(id))
@@ -23,3 +24,5 @@ export default function DriveMap({ points, crossings, live, height, as: Map = Ro
     />
   );
 }
+
+export default memo(DriveMap);

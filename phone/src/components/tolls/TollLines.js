@@ -1,4 +1,5 @@
 import { tollsByAccount } from '@fueltoll/core';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import text from '../../i18n';
 import { SPACE, useColors } from '../../theme';
@@ -9,7 +10,7 @@ import Words from '../Words';
 import TollLine from './TollLine';
 
 /** A plan's or a drive's tolls, what each RFID account pays, and a notice if any is an estimate. */
-export default function TollLines({ crossings }) {
+function TollLines({ crossings }) {
   const colors = useColors();
   const accounts = tollsByAccount(crossings);
   return (
@@ -33,6 +34,8 @@ export default function TollLines({ crossings }) {
     </Stack>
   );
 }
+
+export default memo(TollLines);
 
 const styles = StyleSheet.create({
   accounts: { paddingTop: SPACE.md, borderTopWidth: 1 },

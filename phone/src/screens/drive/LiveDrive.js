@@ -20,7 +20,7 @@ export default function LiveDrive({ recording, points }) {
   const { crossings } = live;
   return (
     <>
-      <LivePanel recording={recording} live={live} />
+      <LivePanel recording={recording} here={points.at(-1)} live={live} />
       {live.energy.some(({ cost }) => cost == null) && <RegionPrompt rates={live.rates} />}
       {!isPaused(recording) && (
         <Notice message={RECORDS_IN_BACKGROUND ? words.keepsRunning : words.keepOpen} />

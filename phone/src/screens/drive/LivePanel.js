@@ -17,10 +17,10 @@ function statusOf(recording, here, now) {
   return here && now - here.t < SIGNAL_LOST_AFTER_MS ? 'recording' : 'searching';
 }
 
-export default function LivePanel({ recording, live }) {
+export default function LivePanel({ recording, here, live }) {
   const now = useNow();
   const words = text.drive;
-  const status = statusOf(recording, live.line.at(-1), now);
+  const status = statusOf(recording, here, now);
   const figures = [
     [words.distance, km(live.distanceKm)],
     [words.time, words.clock(recordedMs(recording, now))],
