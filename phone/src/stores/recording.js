@@ -1,4 +1,4 @@
-import { createDrive, inTurn } from '@fueltoll/core';
+import { createDrive, inTurn, isPaused } from '@fueltoll/core';
 import { create } from 'zustand';
 import text from '../i18n';
 import { newId } from '../services/ids';
@@ -19,11 +19,21 @@ export const useBlockedStart = create(() => ({ obstacle: null, trip: undefined }
 
 const takeTurn = inTurn();
 
-/** The drive being recorded, which is `loading` until it is known to be the signed-in account's. */
-export function useRecording() {
+/** `loading` until the recorder is known to be the signed-in account's, then `idle`, `paused` or `running`. */
+export function useRecordingStatus() {
   const user = useSession((session) => session.user);
+  return useActiveDrive(({ ownerId, recording }) => {
+    if (user && user.id !== ownerId) return 'loading';
+    if (!recording) return 'idle';
+    return isPaused(recording) ? 'paused' : 'running';
+  });
+}
+
+/** The drive being recorded. Unlike its status, this changes with every fix. */
+export function useRecording() {
+  const status = useRecordingStatus();
   const active = useActiveDrive();
-  return user && user.id !== active.ownerId ? { loading: true, unsaved: active.unsaved } : active;
+  return status === 'loading' ? { status, unsaved: active.unsaved } : { status, ...active };
 }
 
 /** A vehicle that is deleted during a drive still costs it. */

@@ -1,17 +1,16 @@
-import { isPaused } from '@fueltoll/core';
 import Button from '../../components/Button';
 import useStartDrive from '../../hooks/useStartDrive';
 import text from '../../i18n';
 import { openDrive } from '../../navigation/driveRoutes';
-import { useRecording } from '../../stores/recording';
+import { useRecordingStatus } from '../../stores/recording';
 import RecordingNotices from './RecordingNotices';
 
 export default function DriveButton() {
-  const { recording } = useRecording();
+  const status = useRecordingStatus();
   const start = useStartDrive();
-  if (!recording)
+  if (status === 'loading' || status === 'idle')
     return <Button kind="main" icon="play" title={text.drive.start} onPress={start} />;
-  const paused = isPaused(recording);
+  const paused = status === 'paused';
   return (
     <>
       <RecordingNotices />

@@ -1,4 +1,3 @@
-import { isPaused } from '@fueltoll/core';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Row from '../../components/Row';
@@ -9,10 +8,10 @@ import { pauseDrive, resumeDrive } from '../../stores/recording';
 const PAUSE = { icon: 'pause', title: text.drive.pause, onPress: pauseDrive };
 const RESUME = { icon: 'play', title: text.drive.resume, onPress: resumeDrive };
 
-export default function DriveControls({ recording }) {
+export default function DriveControls({ paused }) {
   return (
     <Row gap="md">
-      <Button style={styles.button} {...(isPaused(recording) ? RESUME : PAUSE)} />
+      <Button style={styles.button} {...(paused ? RESUME : PAUSE)} />
       <Button
         style={styles.button}
         kind="main"

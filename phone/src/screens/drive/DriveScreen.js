@@ -1,20 +1,29 @@
 import Loading from '../../components/Loading';
 import Page from '../../components/Page';
 import text from '../../i18n';
-import { useRecording } from '../../stores/recording';
+import { useRecording, useRecordingStatus } from '../../stores/recording';
 import DriveControls from './DriveControls';
 import LiveDrive from './LiveDrive';
 import NoDrive from './NoDrive';
 import RecordingNotices from './RecordingNotices';
 
+function FollowedDrive() {
+  const { recording, points } = useRecording();
+  return recording ? <LiveDrive recording={recording} points={points} /> : null;
+}
+
 export default function DriveScreen() {
-  const { loading, recording, points } = useRecording();
+  const status = useRecordingStatus();
+  const isUnderWay = status === 'running' || status === 'paused';
   return (
-    <Page title={text.drive.title} footer={recording && <DriveControls recording={recording} />}>
+    <Page
+      title={text.drive.title}
+      footer={isUnderWay && <DriveControls paused={status === 'paused'} />}
+    >
       <RecordingNotices />
-      {loading && <Loading />}
-      {recording && <LiveDrive recording={recording} points={points} />}
-      {!loading && !recording && <NoDrive />}
+      {status === 'loading' && <Loading />}
+      {status === 'idle' && <NoDrive />}
+      <FollowedDrive />
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { isPaused, MOST_TRACK_POINTS } from '@fueltoll/core';
+import { MOST_TRACK_POINTS } from '@fueltoll/core';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import text from '../../i18n';
@@ -8,8 +8,8 @@ import StillDriving from './StillDriving';
 
 /** Whatever about the recording needs the driver's attention. */
 export default function RecordingNotices() {
-  const { recording, points, unsaved, obstacle } = useRecording();
-  const running = recording && !isPaused(recording);
+  const { status, recording, points, unsaved, obstacle } = useRecording();
+  const running = status === 'running';
   const retry = <Button title={text.common.retry} onPress={retryRecording} />;
   return (
     <>
