@@ -1,4 +1,5 @@
 import { philippineDay } from '../basics/days.js';
+import { metresBetween } from '../basics/geo.js';
 import { joinOpenCrossings } from '../tolls/index.js';
 import { withWholeTolls } from './keptTolls.js';
 import { gapBetween } from './mergeRules.js';
@@ -7,6 +8,7 @@ import { inOrderPassed, isTimed, pricedLike, spanOfToll } from './tollTimes.js';
 
 /** From the pumps to the car park of a rest stop. */
 const WITHIN_A_STOP_KM = 1;
+const MOST_WINDING = 1.2;
 
 /** The crossings that were cut through, and whose pieces all meet again in these parts. */
 const reunitedIn = (parts) =>
@@ -18,6 +20,13 @@ const reunitedIn = (parts) =>
       .flatMap((part) => part.trimmedTolls ?? [])
       .filter((toll) => spansSeam(spanOfToll(toll)));
   });
+
+/** Whether the parts that lie wholly between two crossings go further than the road between them. */
+function droveElsewhere(parts, { exitAt, openExit }, { entryAt, openEntry }) {
+  const between = parts.filter((part) => contains({ from: exitAt, to: entryAt }, spanOf(part)));
+  const apartKm = openExit && openEntry ? metresBetween(openExit, openEntry) / 1000 : 0;
+  return between.some((part) => part.distanceKm > WITHIN_A_STOP_KM + MOST_WINDING * apartKm);
+}
 
 function withUniqueIds(crossings) {
   const seen = new Set();
@@ -37,8 +46,7 @@ export function mergedTolls(parts, tolls) {
     { crossings: parts.flatMap((part) => part.crossings), removedCrossings },
     reunitedIn(parts),
   );
-  const detours = parts.filter((part) => part.distanceKm > WITHIN_A_STOP_KM).map(spanOf);
-  const meet = (a, b) => !detours.some((span) => contains({ from: a.exitAt, to: b.entryAt }, span));
+  const meet = (a, b) => !droveElsewhere(parts, a, b);
   const join = (run) =>
     joinOpenCrossings(run, tolls, philippineDay(parts[0].startAt)).map((crossing) => {
       if (run.includes(crossing)) return crossing;

@@ -11,6 +11,8 @@ const AT_PLAZA_M = 400;
 const TURNED_BACK = -0.7;
 /** The toll-free lead up to a barrier, as from the Balintawak cloverleaf, is shorter than this. */
 const LONGEST_FREE_M = 2000;
+/** Over less than this, a track's shape does not tell an expressway from the street beside it. */
+const SHORTEST_OPEN_M = 1000;
 
 const turnsBack = (before, after) =>
   alignment(before.end.heading, after.start.heading) < TURNED_BACK;
@@ -46,14 +48,21 @@ function endOf({ main, ramp, side, isChange }, system, timePassed) {
   return { plaza, t, open: !isAtPlaza && open };
 }
 
+/** Whether a ride of this length is tolled, though it keeps near one plaza and passes no booth. */
+function owesUnseen({ entry, exit }, metres) {
+  const { alonePaysTo, endsRoad } = entry.plaza;
+  // Beyond a road's last plaza, its lanes also lead to free streets and to other systems.
+  if (entry.open || exit.open) return !endsRoad && metres > SHORTEST_OPEN_M;
+  return alonePaysTo && metres > LONGEST_FREE_M;
+}
+
 function tripsBetween([from, to], system, timePassed) {
   const [entry, exit] = [from, to].map((end) => endOf(end, system, timePassed));
   const trip = { expressway: from.main.road.expressway, entry, exit };
   if (!system) return [trip];
   const passed = ({ plaza }) => timePassed(plaza, entry.t, exit.t) != null;
   if (entry.plaza === exit.plaza) {
-    const isLong = metresBetween(from.main.start, to.main.end) > LONGEST_FREE_M;
-    const owes = passed(entry) || (isLong && entry.plaza.alonePaysTo && !entry.open && !exit.open);
+    const owes = passed(entry) || owesUnseen(trip, metresBetween(from.main.start, to.main.end));
     return (owes && withinOnePlaza(trip)) || [];
   }
   // No plaza lies beyond a road's last barrier, so passing that settles the end.

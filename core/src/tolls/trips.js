@@ -11,18 +11,25 @@ export const openAt = ({ lat, lng, heading }) => ({
   heading: Math.round(heading + 360) % 360,
 });
 
+/** The trip with its open end on this `side` moved to the next plaza that way, or null. */
+function widened(trip, side) {
+  const { plaza, open } = trip[side];
+  const sign = side === 'exit' ? 1 : -1;
+  const liesThatWay = (next) => sign * alignment(open.heading, headingBetween(plaza, next)) > 0;
+  const next = open && plaza.neighbours.find(liesThatWay);
+  return next ? { ...trip, [side]: { ...trip[side], plaza: next } } : null;
+}
+
 /**
  * A trip with one plaza nearest to both ends, or null if nothing is owed. Outside a flat zone, a car
  * that is still on the road must go on to the next plaza, or have come from the one before.
  */
 export function withinOnePlaza(trip) {
-  const { plaza } = trip.entry;
+  const { plaza, open } = trip.exit;
   if (plaza.alonePaysTo) return trip;
-  const [side, sign] = trip.exit.open ? ['exit', 1] : ['entry', -1];
-  const { open } = trip[side];
-  const liesThatWay = (next) => sign * alignment(open.heading, headingBetween(plaza, next)) > 0;
-  const next = !trip.entry.open !== !trip.exit.open && plaza.neighbours.find(liesThatWay);
-  return next ? { ...trip, [side]: { ...trip[side], plaza: next } } : null;
+  const isPast = open && alignment(open.heading, headingBetween(plaza, open)) > 0;
+  const [first, second] = isPast ? ['exit', 'entry'] : ['entry', 'exit'];
+  return widened(trip, first) ?? widened(trip, second);
 }
 
 /** The trip as its system bills it: in two, where it passes a plaza at which one fare ends. */

@@ -90,6 +90,16 @@ test('open ends at a rest stop join into one crossing at the table’s fare', ()
   assert.equal(mergeDrives([beforeStop, afterStop].map(bare), TOLLS).tollTotal, 250);
 });
 
+test('open ends join across a short part on the way, which shows no toll of its own', () => {
+  const parts = [
+    leg('before', 14.5, 14.73, 0),
+    leg('between', 14.73, 14.77, 50),
+    leg('after', 14.77, 14.95, 100),
+  ];
+  assert.deepEqual(legsOf(parts[1]), []);
+  assert.deepEqual(legsOf(mergeDrives(parts, TOLLS)), ['Alpha>Delta 250 official']);
+});
+
 test('open ends stay apart if the car turned back, drove elsewhere between them, or a fare was typed', () => {
   const elsewhere = driveOn('elsewhere', pointsBetween(13, 13.1, minute(50)));
   for (const parts of [

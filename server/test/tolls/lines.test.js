@@ -121,6 +121,21 @@ test('a drive that starts or ends on the expressway keeps that end open', () => 
   assert.deepEqual(found(WHOLE.slice(80)), ['(Gerona)>Moncada openEnd']);
 });
 
+test('a drive wholly between two plazas has both ends open', () => {
+  const [from, to] = [GERONA.up[1], PANIQUI.up[0]];
+  const along = (share) => ({
+    lat: from.lat + (to.lat - from.lat) * share,
+    lng: from.lng + (to.lng - from.lng) * share,
+  });
+  for (const shares of [
+    [0.05, 0.45],
+    [0.55, 0.95],
+  ]) {
+    const crossings = detectCrossings(through(shares.map(along)), { ...TOLLS, streets: [] });
+    assert.match(told(crossings).join(), /^\(Gerona\)>\(Paniqui\) \d+ openEnd$/);
+  }
+});
+
 test('a pause is bridged only in the same direction', () => {
   const [out, back] = [drive(VICTORIA, MONCADA), drive(MONCADA, VICTORIA)];
   assert.deepEqual(found(withPauses(out.slice(0, 4), out.slice(6))), ['Victoria>Moncada']);
