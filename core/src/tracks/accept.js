@@ -8,6 +8,7 @@ const KEEP_AFTER_MS = 5000;
 const JUMP_BELIEVED_AFTER_MS = 15_000;
 
 const byTime = (a, b) => a.t - b.t;
+const areApart = (a, b) => b.t - a.t >= KEEP_AFTER_MS || metresBetween(a, b) >= SHORTEST_STEP_M;
 const resuming = (fix) => ({ ...firstPoint(fix), resumed: true });
 const spansBreak = (breaks, from, to) => breaks.some((t) => from.t < t && t <= to.t);
 
@@ -29,6 +30,8 @@ function isNews(points, fix) {
   const count = countUpTo(points, fix.t);
   if (count === points.length) return true;
   const [before, after] = [points[count - 1], points[count]];
+  // It would thin out the point after it, and a run of such fixes would leave only a straight line.
+  if (!after.resumed && !areApart(fix, after)) return false;
   if (!before) return canReach(fix, after);
   if (fix.t === before.t) return false;
   if (!canReach(before, fix)) return false;
@@ -73,7 +76,7 @@ function append(points, fix, breaks) {
   else if (fix.t === tip.t) return;
   else if (spansBreak(breaks, tip, fix)) points.push(resuming(fix));
   else if (!canReach(tip, fix)) takeJump(points, fix, breaks);
-  else if (fix.t - tip.t >= KEEP_AFTER_MS || metresBetween(tip, fix) >= SHORTEST_STEP_M) {
+  else if (areApart(tip, fix)) {
     points.splice(-1, 1, ...stepOn(points, fix));
     dropStrayStart(points);
   } else points[points.length - 1] = passedBy(tip, fix);

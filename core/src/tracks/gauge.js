@@ -1,61 +1,74 @@
-import { hasSpeed, LONGEST_STEP_MS, STANDSTILL_M_PER_S } from './receiver.js';
+import { hasSpeed } from './receiver.js';
+import { extraOf, joinRuns, NO_RUN, runBetween } from './runs.js';
 
-// A gauge adds up the receiver's speeds, from the car's last settled place to the fix at `t`:
-// `{ t, speed, roughM, run }`. A run is `{ drivenM, creptM, variance }`, or null once a speed was
-// missed. `roughM` is how far the track has lately strayed from a straight line.
-const SPEED_VARIANCE = 0.2 * 0.2;
-/** A parked phone can report a speed below this for minutes on end. */
-const CREEP_M_PER_S = 1.5;
-const MOST_CREEP_PER_LINE = 3;
+// A gauge follows the receiver's speeds along a track. It holds
+// - `t` and `speed`, of the latest fix;
+// - `toTip`, the run from the car's last settled place to the track's tip, and `pastTip`, the run since;
+// - `history`: `roughM` is how far the track has lately strayed from a straight course. Speeds have run
+//   `leadM` ahead of positions over `comparedM`, and `countedM` of that is in the track's distance.
+
+const HARD_BRAKING_M_PER_S2 = 5;
 const ROUGHNESS_KEPT = 0.95;
-const VARIANCE_PER_ROUGHNESS = 3;
-const MOST_DEVIATIONS = 8;
 
-const NEW_RUN = { drivenM: 0, creptM: 0, variance: 0 };
+const NO_HISTORY = { roughM: 0, leadM: 0, comparedM: 0, countedM: 0 };
 
-export const startGauge = (fix) =>
-  hasSpeed(fix) ? { t: fix.t, speed: fix.speed, roughM: 0, run: NEW_RUN } : undefined;
+/** Errors of position largely cancel out, so a greater lead means that the speeds are wrong. */
+const mostLeadM = (comparedM) => 200 + 5 * Math.sqrt(comparedM);
 
-function runTo(fix, { t, speed, run }) {
-  if (!run || fix.t - t > LONGEST_STEP_MS) return null;
-  const seconds = (fix.t - t) / 1000;
-  const mean = (speed + fix.speed) / 2;
-  const metres = mean < STANDSTILL_M_PER_S ? 0 : mean * seconds;
-  const creptM = mean < CREEP_M_PER_S ? metres : 0;
-  // The speed may have changed at any moment between the two fixes.
-  const change = fix.speed - speed;
-  return {
-    drivenM: run.drivenM + metres - creptM,
-    creptM: run.creptM + creptM,
-    variance: run.variance + (SPEED_VARIANCE + (change * change) / 12) * seconds * seconds,
-  };
-}
+/** A fix with no speed has no gauge. */
+export const startGauge = (fix, toTip = NO_RUN) =>
+  hasSpeed(fix)
+    ? { t: fix.t, speed: fix.speed, toTip, pastTip: NO_RUN, history: NO_HISTORY }
+    : undefined;
 
-/** The gauge as of `fix`. There is none for a fix with no speed. */
+/** No car stops dead, so the first such 0 is taken for a speed that the phone did not know. */
+const dropsOut = (gauge, fix) =>
+  fix.speed === 0 &&
+  !gauge.guessed &&
+  gauge.speed > (HARD_BRAKING_M_PER_S2 * (fix.t - gauge.t)) / 1000;
+
+/** The gauge after a fix that lies past the tip. */
 export function advanceGauge(gauge, fix) {
-  if (!hasSpeed(fix)) return undefined;
-  const run = gauge ? runTo(fix, gauge) : null;
-  return { t: fix.t, speed: fix.speed, roughM: gauge?.roughM ?? 0, run };
+  const guessed = dropsOut(gauge, fix);
+  const { toTip, pastTip, history } = gauge;
+  const next = {
+    t: fix.t,
+    speed: guessed ? gauge.speed : fix.speed,
+    guessed,
+    toTip,
+    pastTip,
+    history,
+  };
+  next.pastTip = joinRuns(pastTip, runBetween(gauge, next));
+  return next;
 }
 
-/** The gauge from a newly settled place, which lies `asideM` off a straight course. */
-export const resetGauge = ({ t, speed, roughM }, asideM) => ({
-  t,
-  speed,
-  roughM: Math.max(ROUGHNESS_KEPT * roughM, asideM),
-  run: NEW_RUN,
-});
+/** The gauge after a fix that is the new tip. */
+export function gaugeAtTip(gauge, fix) {
+  if (!gauge || !hasSpeed(fix)) return startGauge(fix, null);
+  const next = advanceGauge(gauge, fix);
+  next.toTip = joinRuns(next.toTip, next.pastTip);
+  next.pastTip = NO_RUN;
+  return next;
+}
 
-/**
- * The metres that the speeds add to a straight step, or null if they are missing or past belief.
- * Speeds and positions are weighed by their variances, so a smooth, straight track keeps its length.
- */
-export function extraBySpeed(run, lineM, roughM) {
-  if (!run) return null;
-  const gotSomewhere = run.creptM <= MOST_CREEP_PER_LINE * lineM;
-  const gapM = run.drivenM + (gotSomewhere ? run.creptM : 0) - lineM;
-  const lineVariance = VARIANCE_PER_ROUGHNESS * roughM * roughM;
-  const variance = lineVariance + run.variance;
-  const agrees = gapM * gapM <= MOST_DEVIATIONS * MOST_DEVIATIONS * variance;
-  return agrees ? (gapM * lineVariance) / variance : null;
+export const roughened = (gauge, roughM) =>
+  roughM > gauge.history.roughM ? { ...gauge, history: { ...gauge.history, roughM } } : gauge;
+
+/** The `extraM` of the step to the tip, now that it is known to be no drift, and the `gauge` from there. */
+export function settleStep(gauge, lineM, bend) {
+  const { toTip, history } = gauge;
+  const roughM = Math.max(ROUGHNESS_KEPT * history.roughM, bend.asideM);
+  // If the speeds say that the car stood still, the phone does not know them.
+  const bySpeed = toTip?.drivenM + toTip?.creptM > 0 ? extraOf(toTip, lineM, roughM) : null;
+  const leadM = history.leadM + (bySpeed === null ? 0 : bySpeed - bend.extraM);
+  const comparedM = history.comparedM + (bySpeed === null ? 0 : lineM);
+  // Once speeds prove wrong, what they have added is taken back.
+  const dueM = Math.abs(leadM) <= mostLeadM(comparedM) ? leadM : 0;
+  const extraM = Math.max(-lineM, bend.extraM + dueM - history.countedM);
+  const countedM = history.countedM + extraM - bend.extraM;
+  return {
+    extraM,
+    gauge: { ...gauge, toTip: NO_RUN, history: { roughM, leadM, comparedM, countedM } },
+  };
 }

@@ -1,9 +1,12 @@
 import { metresBetween } from '../basics/geo.js';
 import { bendAt } from './bend.js';
-import { advanceGauge, extraBySpeed, resetGauge, startGauge } from './gauge.js';
+import { advanceGauge, gaugeAtTip, roughened, settleStep, startGauge } from './gauge.js';
+import { hasSpeed } from './receiver.js';
+import { extraOf } from './runs.js';
 
 // A point's `extraM` is how much longer the road to it was than the straight step from the point
 // before. A track's last point, its tip, also holds the `gauge` that the next fix goes on from.
+
 /** `extraM` is a multiple of this. */
 export const EXTRA_UNIT_M = 0.5;
 /** A car that seems to drift may be turning round, so its steps are less sure. */
@@ -21,14 +24,12 @@ function pointAt({ lat, lng, t }, metres, gauge) {
 export const firstPoint = (fix) => pointAt(fix, 0, startGauge(fix));
 
 /** The tip, after a fix that is too near to keep. Its speed still counts. */
-export function passedBy(tip, fix) {
-  const gauge = fix.t > tip.gauge?.t && advanceGauge(tip.gauge, fix);
-  return gauge ? { ...tip, gauge } : tip;
-}
+export const passedBy = (tip, fix) =>
+  fix.t > tip.gauge?.t && hasSpeed(fix) ? { ...tip, gauge: advanceGauge(tip.gauge, fix) } : tip;
 
 function tipAt(fix, lineM, from) {
-  const gauge = advanceGauge(from, fix);
-  return pointAt(fix, extraBySpeed(gauge?.run, lineM, gauge?.roughM) ?? 0, gauge);
+  const gauge = gaugeAtTip(from, fix);
+  return pointAt(fix, extraOf(gauge?.toTip, lineM, gauge?.history.roughM) ?? 0, gauge);
 }
 
 // Each of these gives the tip's final form, and the new tip at `fix`.
@@ -39,22 +40,17 @@ export function stepFromStart({ gauge, ...start }, fix) {
 
 /** The tip was drift, and goes back to the place `before` it. */
 export function stepFromDrift(before, tip, fix) {
-  const { gauge } = tip;
-  const driftM = ROUGHNESS_PER_DRIFT * metresBetween(before, tip);
-  const held = gauge && { ...gauge, roughM: Math.max(gauge.roughM, driftM) };
+  const held = tip.gauge && roughened(tip.gauge, ROUGHNESS_PER_DRIFT * metresBetween(before, tip));
   return [
     { lat: before.lat, lng: before.lng, t: tip.t },
     tipAt(fix, metresBetween(before, fix), held),
   ];
 }
 
-/** The car did move to the tip. If its speeds say that it stood still, the phone does not know them. */
+/** The car did move to the tip. */
 export function stepFromPlace(before, tip, fix) {
   const steps = { inM: metresBetween(before, tip), outM: metresBetween(tip, fix) };
   const bend = bendAt(before, tip, fix, steps);
-  const run = tip.gauge?.run;
-  const gauge = tip.gauge && resetGauge(tip.gauge, bend.asideM);
-  const hasRun = run?.drivenM > 0 || run?.creptM > 0;
-  const bySpeed = hasRun ? extraBySpeed(run, steps.inM, gauge.roughM) : null;
-  return [pointAt(tip, bySpeed ?? bend.extraM), tipAt(fix, steps.outM, gauge)];
+  const { extraM, gauge } = tip.gauge ? settleStep(tip.gauge, steps.inM, bend) : bend;
+  return [pointAt(tip, extraM), tipAt(fix, steps.outM, gauge)];
 }

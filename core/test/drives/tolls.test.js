@@ -4,12 +4,19 @@ import {
   acceptFixes,
   correctCrossing,
   createDrive,
+  cutDrive,
   followTrack,
+  mergeDrives,
+  packDrive,
   plazaIdOf,
   putBackCrossing,
+  recordProblem,
   removeCrossing,
   repriceDrive,
+  simulateDrive,
+  trackDistanceKm,
   undoReprice,
+  unpackDrive,
 } from '../../src/index.js';
 import { CAR, northFor, pastPlazas, TOLLS } from './support.js';
 
@@ -100,4 +107,37 @@ test('the live line stays short on a long drive, and keeps its ends and its paus
   const { line } = followTrack(TOLLS)(points);
   assert.ok(line.length < points.length / 2);
   for (const index of [0, 900, 901, -1]) assert.ok(line.includes(points.at(index)));
+});
+
+test('a short drive’s line follows every point, and a long one’s is at most 20 s behind', () => {
+  const points = acceptFixes([], simulateDrive(northFor(400)));
+  const progressOf = followTrack(TOLLS);
+  const lagsFrom = (first) =>
+    points
+      .slice(first, first + 100)
+      .map(({ t }, index) => t - progressOf(points.slice(0, first + index + 1)).line.at(-1).t);
+  assert.deepEqual(new Set(lagsFrom(0)), new Set([0]));
+  const late = lagsFrom(points.length - 100);
+  assert.ok(Math.max(...late) <= 20_000 && late.filter((lag) => lag === 0).length < 20);
+});
+
+test('a recorded drive has its km again after it is stored, cut and merged', () => {
+  const points = acceptFixes([], simulateDrive(northFor(20), { errorM: 15 }));
+  const recorded = createDrive({ id: 'a', vehicle: CAR, points, unitPrice: 60 });
+  const stored = unpackDrive(JSON.parse(JSON.stringify(packDrive(recorded))));
+  const halves = cutDrive(stored, { at: points[300].t, ids: ['b', 'c'] }, TOLLS);
+  assert.equal(recordProblem({ type: 'drive', record: packDrive(recorded) }), undefined);
+  assert.equal(recorded.distanceKm, trackDistanceKm(points));
+  assert.deepEqual(
+    stored.points.map(({ extraM }) => extraM),
+    points.map(({ extraM }) => extraM),
+  );
+  assert.ok(
+    Math.abs(mergeDrives(halves, TOLLS).distanceKm - trackDistanceKm(stored.points)) < 1e-9,
+  );
+});
+
+test('extra metres that are no number are refused', () => {
+  const points = northFor(1).map((point) => ({ ...point, extraM: '5' }));
+  assert.throws(() => createDrive({ id: 'a', vehicle: CAR, points }), /extraM/);
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { acceptFixes, drivenMs, trackDistanceKm } from '../../src/index.js';
+import { acceptFixes, cumulativeKm, drivenMs, trackDistanceKm } from '../../src/index.js';
 import { simulateDrive } from '../../src/tracks/simulate.js';
 
 const START = Date.parse('2026-12-01T01:00:00Z');
@@ -62,6 +62,13 @@ test('an hour parked among towers adds nothing, though the phone claims a good f
   assert.ok(kmOf(wandering) < 0.07);
 });
 
+test('a parked phone that reports a walking pace, or its last speed, gets nowhere', () => {
+  for (const speed of [0.9, 22]) {
+    const wandering = times(600, (at) => fix(at, 14.5 + 0.0002 * Math.sin(at / 40), { speed }));
+    assert.ok(kmOf(wandering) < 0.025);
+  }
+});
+
 test('a loss of signal counts, and a pause does not', () => {
   const fixes = [fix(0, 14.5), fix(60, 14.51), fix(600, 14.55), fix(660, 14.56)];
   assert.equal(kmOf(fixes), '6.672');
@@ -104,6 +111,34 @@ test('fixes give one track whether they come singly, shuffled or twice over', ()
     assert.deepEqual(acceptFixes(track, mixed), track);
   };
   fc.assert(fc.property(shuffled, holds), QUICK);
+});
+
+test('every point is a place that the receiver gave, and the km only rise', () => {
+  const holds = (fixes) => {
+    const track = acceptFixes([], fixes);
+    const places = new Set(fixes.map(({ lat, lng }) => `${lat},${lng}`));
+    assert.ok(track.every(({ lat, lng }) => places.has(`${lat},${lng}`)));
+    assert.ok(cumulativeKm(track).every((km, index, all) => !(km < all[index - 1] - 1e-12)));
+  };
+  fc.assert(fc.property(drives, holds), QUICK);
+});
+
+test('a track cut at any point has the km of its two parts', () => {
+  const holds = (fixes, share) => {
+    const track = acceptFixes([], fixes);
+    const cut = Math.floor((track.length * share) / 100);
+    const parts = trackDistanceKm(track.slice(0, cut + 1)) + trackDistanceKm(track.slice(cut));
+    assert.ok(Math.abs(parts - trackDistanceKm(track)) < 1e-9);
+  };
+  fc.assert(fc.property(drives, fc.nat(99), holds), QUICK);
+});
+
+test('a late batch leaves the track beyond it as it was measured', () => {
+  const fixes = simulateDrive(CORNER, { speedKmh: 30, stops: 0, crawls: 0 });
+  const early = acceptFixes([], fixes.toSpliced(20, 10));
+  const track = acceptFixes(early, fixes.slice(20, 30));
+  assert.ok(track.length > early.length);
+  assert.deepEqual(track.slice(-25), early.slice(-25));
 });
 
 test('a batch that arrives late fills its gap', () => {

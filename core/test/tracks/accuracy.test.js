@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { acceptFixes, METRES_PER_DEGREE, trackDistanceKm } from '../../src/index.js';
+import { acceptFixes, groupBy, METRES_PER_DEGREE, trackDistanceKm } from '../../src/index.js';
 import { needsShared, sharedPath } from '../support/shared.js';
 import { simulateDrive } from '../../src/tracks/simulate.js';
 
@@ -9,21 +9,67 @@ function assertWithin(percent, km, trueKm) {
   assert.ok(Math.abs(km / trueKm - 1) <= percent / 100, `${km} km against ${trueKm}`);
 }
 
-/** Ten streets of 1 km at the equator, with a right-angled turn after each. */
-const STREETS = Array.from({ length: 11 }, (_, corner) => ({
-  lat: (Math.ceil(corner / 2) * 1000) / METRES_PER_DEGREE,
-  lng: 121 + (Math.floor(corner / 2) * 1000) / METRES_PER_DEGREE,
-}));
+/** Ten km of streets at the equator, with a right-angled turn after each. */
+const streetsOf = (metres) =>
+  Array.from({ length: 10_000 / metres + 1 }, (_, corner) => ({
+    lat: (Math.ceil(corner / 2) * metres) / METRES_PER_DEGREE,
+    lng: 121 + (Math.floor(corner / 2) * metres) / METRES_PER_DEGREE,
+  }));
 
-for (const errorM of [5, 15]) {
-  for (const everySeconds of [1, 5]) {
-    test(`a town drive is within 2%, with ${errorM} m of error and a fix every ${everySeconds} s`, () => {
-      for (let seed = 1; seed <= 10; seed += 1) {
-        const fixes = simulateDrive(STREETS, { seed, errorM, everySeconds, speedKmh: 35 });
-        assertWithin(2, trackDistanceKm(acceptFixes([], fixes)), 10);
-      }
-    });
+const kmOf = (fixes) => trackDistanceKm(acceptFixes([], fixes));
+const withSpeeds = (fixes, speedOf) =>
+  fixes.map((fix, index) => ({ ...fix, speed: speedOf(fix, index) }));
+
+/** `percent` is the bound when there are no speeds. */
+const TOWN_DRIVES = {
+  'a town drive': { streets: streetsOf(1000), speedKmh: 35, percent: 2 },
+  'a fast drive round many corners': { streets: streetsOf(400), speedKmh: 70, percent: 3 },
+};
+
+for (const [name, { streets, speedKmh, percent }] of Object.entries(TOWN_DRIVES)) {
+  for (const errorM of [5, 15]) {
+    for (const everySeconds of [1, 5]) {
+      test(`${name} is within 1%, with ${errorM} m of error and a fix every ${everySeconds} s`, () => {
+        for (let seed = 1; seed <= 10; seed += 1) {
+          const fixes = simulateDrive(streets, { seed, errorM, everySeconds, speedKmh });
+          assertWithin(1, kmOf(fixes), 10);
+          assertWithin(percent, kmOf(withSpeeds(fixes, () => null)), 10);
+        }
+      });
+    }
   }
+}
+
+test('a drive whose fixes come last first, singly or in batches, is within 2%', () => {
+  const fixes = simulateDrive(streetsOf(1000), { speedKmh: 35 });
+  for (const size of [1, 10]) {
+    const batches = groupBy(fixes, ({ t }) => Math.floor(t / 1000 / size));
+    const track = [...batches.values()].reduceRight(
+      (points, batch) => acceptFixes(points, batch),
+      [],
+    );
+    assertWithin(2, trackDistanceKm(track), 10);
+  }
+});
+
+const FAULTY_SPEEDS = {
+  'always 0': () => 0,
+  'always −1': () => -1,
+  'now and then 0': ({ speed }, index) => (index % 7 ? speed : 0),
+  'now and then missing': ({ speed }, index) => (index % 7 ? speed : null),
+  'lost half way': ({ speed }, index) => (index < 500 ? speed : 0),
+  '0 in a crawl': ({ speed }) => (speed < 1.5 ? 0 : speed),
+  stuck: () => 20,
+  'in km/h': ({ speed }) => 3.6 * speed,
+};
+
+for (const [fault, speedOf] of Object.entries(FAULTY_SPEEDS)) {
+  test(`positions set the distance when speeds are ${fault}`, () => {
+    for (let seed = 1; seed <= 10; seed += 1) {
+      const fixes = simulateDrive(streetsOf(1000), { seed, speedKmh: 35 });
+      assertWithin(3, kmOf(withSpeeds(fixes, speedOf)), 10);
+    }
+  });
 }
 
 const REAL_KM = { 'croatia-car': 2.73, 'munich-car-1s': 13.65, 'munich-car-15s': 13.37 };

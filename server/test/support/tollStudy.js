@@ -1,5 +1,12 @@
 import polyline from '@mapbox/polyline';
-import { acceptFixes, detectCrossings, metresBetween, Refusal, tollTotalOf } from '#core';
+import {
+  acceptFixes,
+  detectCrossings,
+  metresBetween,
+  Refusal,
+  tollTotalOf,
+  trackDistanceKm,
+} from '#core';
 import { seededRandom, simulateDrive } from '../../../core/src/tracks/simulate.js';
 import { TOWNS } from '../../src/services/places/towns.js';
 import { findRoutes } from '../../src/services/routing/routes.js';
@@ -48,18 +55,20 @@ export function kindOf({ crossings }) {
   return plazaIds.some((id) => STACKED.test(id)) ? 'stacked' : 'plain';
 }
 
-/** A simulated recording of a route: by each receiver in turn, at its own mean speed and at 80 km/h. */
-export function trackOf(route, index) {
+export const receiverOf = (index) => RECEIVERS[index % RECEIVERS.length];
+
+/** The simulated fixes of a route: by each receiver in turn, at its own mean speed and at 80 km/h. */
+export function fixesOf(route, index) {
   const speedKmh = index & 4 ? 80 : (60 * route.distanceKm) / route.durationMin;
-  const options = { ...RECEIVERS[index % 4], speedKmh, seed: index + 1, startAt: Date.now() };
-  return acceptFixes([], simulateDrive(pathOf(route), options));
+  const options = { ...receiverOf(index), speedKmh, seed: index + 1, startAt: Date.now() };
+  return simulateDrive(pathOf(route), options);
 }
 
 /** For each kind of route, how many tracks there were and how many had the planned tolls. */
 export function study(routes, tolls) {
   const counts = {};
   routes.forEach((route, index) => {
-    const points = trackOf(route, index);
+    const points = acceptFixes([], fixesOf(route, index));
     const isRight = (options) => {
       const found = detectCrossings(points, tolls, options);
       return route.crossings.length ? tollTotalOf(found) === route.tollTotal : found.length === 0;
@@ -71,3 +80,8 @@ export function study(routes, tolls) {
   });
   return counts;
 }
+
+export const percentOff = (km, route) => Math.abs(100 * (km / route.distanceKm - 1));
+
+export const distanceError = (fixes, route) =>
+  percentOff(trackDistanceKm(acceptFixes([], fixes)), route);

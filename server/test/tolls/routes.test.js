@@ -7,7 +7,7 @@ import { DAY, through, told } from '../../../core/test/tolls/support.js';
 import { loadTollTables } from '../../src/services/tolls/tables.js';
 import { corridorMap, routesPath } from '../support/maps.js';
 import { startTestServer } from '../support/server.js';
-import { pathOf, randomRoutes, study } from '../support/tollStudy.js';
+import { distanceError, fixesOf, pathOf, randomRoutes, study } from '../support/tollStudy.js';
 
 /** At the fares of a fixed day, so that a later edition does not fail these tests. */
 const asOfDay = ({ crossings }) =>
@@ -88,11 +88,20 @@ describe('on the Luzon corridor', needsShared, () => {
     ]);
   });
 
-  // Last, since it holds this process for longer than the server keeps an idle connection.
+  // These come last, since they hold this process for longer than the server keeps an idle connection.
   test('simulated tracks have the tolls of their routes', () => {
     const { plain, stacked, free } = study(sweep, tolls);
     const counts = JSON.stringify({ plain, stacked, free });
     assert.ok(plain.right >= 0.95 * plain.tracks && stacked.right >= 0.95 * stacked.tracks, counts);
     assert.ok(free.right >= 0.99 * free.tracks, counts);
+  });
+
+  test('simulated tracks of 3 km or more are within 2% of their routes’ length', () => {
+    const isOff = (route, index) =>
+      route.distanceKm >= 3 && distanceError(fixesOf(route, index), route) > 2;
+    assert.deepEqual(
+      sweep.filter(isOff).map(({ distanceKm }) => distanceKm),
+      [],
+    );
   });
 });
