@@ -1,6 +1,6 @@
 import { metresBetween } from '../basics/geo.js';
 import { SHORTEST_STEP_M } from './distance.js';
-import { isDrift, samePlace } from './drift.js';
+import { isDrift, lastPlaces, samePlace } from './drift.js';
 import { firstPoint, passedBy, stepFromDrift, stepFromPlace, stepFromStart } from './measure.js';
 import { canReach, isUsableFix } from './plausible.js';
 
@@ -63,11 +63,10 @@ function dropStrayStart(points) {
   }
 }
 
-function stepOn(points, fix) {
-  const tip = points[points.length - 1];
-  const before = points[points.length - 2];
-  if (!before || tip.resumed) return stepFromStart(tip, fix);
-  return (isDrift(points, fix) ? stepFromDrift : stepFromPlace)(before, tip, fix);
+function stepOn(points, tip, fix) {
+  if (points.length === 1 || tip.resumed) return stepFromStart(tip, fix);
+  const places = lastPlaces(points);
+  return isDrift(places, fix) ? stepFromDrift(places, fix) : stepFromPlace(places, fix);
 }
 
 function append(points, fix, breaks) {
@@ -77,7 +76,7 @@ function append(points, fix, breaks) {
   else if (spansBreak(breaks, tip, fix)) points.push(resuming(fix));
   else if (!canReach(tip, fix)) takeJump(points, fix, breaks);
   else if (areApart(tip, fix)) {
-    points.splice(-1, 1, ...stepOn(points, fix));
+    points.splice(-1, 1, ...stepOn(points, tip, fix));
     dropStrayStart(points);
   } else points[points.length - 1] = passedBy(tip, fix);
 }

@@ -1,30 +1,44 @@
-import { metresBetween } from '../basics/geo.js';
+import { metresBetween, RADIANS_PER_DEGREE } from '../basics/geo.js';
 import { LONGEST_STEP_MS, stepVariance } from './receiver.js';
 
-// Fitted by least squares to simulated drives on real roads.
+// Fitted to simulated drives on real roads.
 const CORNER_PER_DETOUR = 0.5;
-const ZIGZAG_PER_DETOUR = 5;
-const ZIGZAG_PER_VARIANCE = 1.25;
+const LONGEST_ZIGZAG_M = 80;
+const ZIGZAG_PER_REVERSAL = 0.35;
+const MOST_ZIGZAG_PER_VARIANCE = 3;
 
 const STRAIGHT = { extraM: 0, asideM: 0 };
 
+/** The sine of the turn at `b`, signed by its side. NaN if a step has no length. */
+function turnAt(a, b, c) {
+  const squeeze = Math.cos(b.lat * RADIANS_PER_DEGREE);
+  const northIn = b.lat - a.lat;
+  const eastIn = (b.lng - a.lng) * squeeze;
+  const northOut = c.lat - b.lat;
+  const eastOut = (c.lng - b.lng) * squeeze;
+  return (
+    (northIn * eastOut - eastIn * northOut) /
+    (Math.hypot(northIn, eastIn) * Math.hypot(northOut, eastOut))
+  );
+}
+
 /**
- * What a track's turn at `point` says of the road. Straight steps cut a corner short, so a real turn
- * has a positive `extraM`. One that the receiver's error can explain is a zigzag, and has a negative
- * one. `asideM` is about how far the point lies from the line between its neighbours.
+ * What a track's shape says of the step from `before` to `tip`. Straight steps cut a corner short, so a
+ * turn has a positive `extraM`. A short step that turns one way and then the other is the receiver's
+ * error, and has a negative one. `asideM` is about how far the tip lies off a straight course.
  */
-export function bendAt(before, point, fix, { inM, outM }) {
-  const outMs = fix.t - point.t;
-  if (point.t - before.t > LONGEST_STEP_MS || outMs > LONGEST_STEP_MS) return STRAIGHT;
+export function bendAt({ earlier, before, tip }, fix, { inM, outM }) {
+  const outMs = fix.t - tip.t;
+  if (tip.t - before.t > LONGEST_STEP_MS || outMs > LONGEST_STEP_MS) return STRAIGHT;
   const detourM = inM + outM - metresBetween(before, fix);
   if (detourM <= 0) return STRAIGHT;
   const meanM = (inM + outM) / 2;
-  const zigzagM = Math.min(
-    ZIGZAG_PER_DETOUR * detourM,
-    (ZIGZAG_PER_VARIANCE * stepVariance(fix, outMs)) / meanM,
-  );
-  return {
-    extraM: CORNER_PER_DETOUR * detourM - zigzagM,
-    asideM: Math.sqrt((detourM * inM * outM) / meanM),
-  };
+  const asideM = Math.sqrt((detourM * inM * outM) / meanM);
+  const reversal =
+    earlier && outM < LONGEST_ZIGZAG_M
+      ? -turnAt(earlier, before, tip) * turnAt(before, tip, fix)
+      : 0;
+  if (!(reversal > 0)) return { extraM: CORNER_PER_DETOUR * detourM, asideM };
+  const mostM = (MOST_ZIGZAG_PER_VARIANCE * stepVariance(fix, outMs)) / meanM;
+  return { extraM: -Math.min(ZIGZAG_PER_REVERSAL * reversal * inM, mostM), asideM };
 }

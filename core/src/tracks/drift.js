@@ -34,11 +34,19 @@ function arrivalIndex(points, index) {
   return first;
 }
 
-/** Whether the last point may be mere drift from the place before it, now that the next fix is known. */
-export function isDrift(points, fix) {
-  const tip = points[points.length - 1];
-  const before = points[points.length - 2];
-  const arrivedAt = points[arrivalIndex(points, points.length - 2)].t;
+/** A track's `tip`, the point `before` it, the time that the car `arrivedAt` that place, and the one `earlier`. */
+export function lastPlaces(points) {
+  const arrival = arrivalIndex(points, points.length - 2);
+  return {
+    earlier: points[arrival].resumed ? undefined : points[arrival - 1],
+    arrivedAt: points[arrival].t,
+    before: points[points.length - 2],
+    tip: points[points.length - 1],
+  };
+}
+
+/** Whether the tip may be mere drift from the place before it, now that the next fix is known. */
+export function isDrift({ arrivedAt, before, tip }, fix) {
   return (
     metresBetween(before, tip) < driftM(fix, tip.t - arrivedAt) &&
     // Holding a point back must not turn the step after it into a jump.

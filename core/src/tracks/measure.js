@@ -39,7 +39,7 @@ export function stepFromStart({ gauge, ...start }, fix) {
 }
 
 /** The tip was drift, and goes back to the place `before` it. */
-export function stepFromDrift(before, tip, fix) {
+export function stepFromDrift({ before, tip }, fix) {
   const held = tip.gauge && roughened(tip.gauge, ROUGHNESS_PER_DRIFT * metresBetween(before, tip));
   return [
     { lat: before.lat, lng: before.lng, t: tip.t },
@@ -48,9 +48,10 @@ export function stepFromDrift(before, tip, fix) {
 }
 
 /** The car did move to the tip. */
-export function stepFromPlace(before, tip, fix) {
+export function stepFromPlace(places, fix) {
+  const { before, tip } = places;
   const steps = { inM: metresBetween(before, tip), outM: metresBetween(tip, fix) };
-  const bend = bendAt(before, tip, fix, steps);
+  const bend = bendAt(places, fix, steps);
   const { extraM, gauge } = tip.gauge ? settleStep(tip.gauge, steps.inM, bend) : bend;
   return [pointAt(tip, extraM), tipAt(fix, steps.outM, gauge)];
 }
