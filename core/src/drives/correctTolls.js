@@ -1,5 +1,6 @@
 import { philippineDay } from '../basics/days.js';
 import { priceCrossing } from '../tolls/index.js';
+import { inOrderPassed } from '../tolls/trips.js';
 import { crossingAsRepriced } from './reprice.js';
 import { correctDrive } from './settle.js';
 
@@ -44,12 +45,11 @@ export const removeCrossing = (drive, id) =>
     ],
   });
 
-const inOrderPassed = (a, b) => (a.entryAt ?? Infinity) - (b.entryAt ?? Infinity) || 0;
-
 export const putBackCrossing = (drive, id) =>
   correctDrive(drive, {
-    crossings: drive.crossings
-      .concat(drive.removedCrossings.filter((crossing) => crossing.id === id))
-      .sort(inOrderPassed),
+    crossings: inOrderPassed([
+      ...drive.crossings,
+      ...drive.removedCrossings.filter((crossing) => crossing.id === id),
+    ]),
     removedCrossings: without(drive.removedCrossings, id),
   });

@@ -1,8 +1,8 @@
 import { philippineDay } from '../basics/days.js';
 import { prepareCrossings, priceCrossing } from '../tolls/index.js';
+import { inOrderPassed } from '../tolls/trips.js';
 import { commonSpan, contains, lengthOf, overlaps } from './spans.js';
 import {
-  inOrderPassed,
   isCorrected,
   isPieceOf,
   isTimed,

@@ -1,10 +1,11 @@
 import { philippineDay } from '../basics/days.js';
 import { metresBetween } from '../basics/geo.js';
 import { joinOpenCrossings } from '../tolls/index.js';
+import { inOrderPassed } from '../tolls/trips.js';
 import { withWholeTolls } from './keptTolls.js';
 import { gapBetween } from './mergeRules.js';
 import { contains, lengthOf, runsOf, spanOf } from './spans.js';
-import { inOrderPassed, isTimed, pricedLike, spanOfToll } from './tollTimes.js';
+import { isTimed, pricedLike, spanOfToll } from './tollTimes.js';
 
 /** From the pumps to the car park of a rest stop. */
 const WITHIN_A_STOP_KM = 1;

@@ -1,6 +1,5 @@
 import { philippineDay } from '../basics/days.js';
 import { metresBetween } from '../basics/geo.js';
-import { ascending } from '../basics/lists.js';
 import { tollTotalOf } from '../costs/trip.js';
 import { itemiseDrive } from '../drives/itemise.js';
 import { crossingAsRepriced } from '../drives/reprice.js';
@@ -26,9 +25,6 @@ export function isPieceOf(piece, whole) {
     ? piece.expressway === whole.expressway
     : whole.entryAt < middle && middle < whole.exitAt;
 }
-
-export const inOrderPassed = (crossings) =>
-  [...crossings].sort((a, b) => ascending(a.entryAt ?? Infinity, b.entryAt ?? Infinity));
 
 /** A new crossing at the fares that the rest of its drive has. */
 export const pricedLike = ({ repricedAt }, crossing, tolls) =>

@@ -1,3 +1,4 @@
+import { ascending } from '../basics/lists.js';
 import { roundTo } from '../basics/numbers.js';
 import { alignment, headingBetween } from './plane.js';
 import { plazasBetween } from './plazas.js';
@@ -56,3 +57,7 @@ export const crossingOf = ({ expressway, entry, exit, reason }) => ({
   ...(exit.open && { openExit: exit.open }),
   ...(reason && { reason }),
 });
+
+/** Crossings with no times, as when added by hand, come last. */
+export const inOrderPassed = (crossings) =>
+  [...crossings].sort((a, b) => ascending(a.entryAt ?? Infinity, b.entryAt ?? Infinity));

@@ -1,4 +1,12 @@
-import { metresBetween, philippineDay, Refusal, roundTo, sumOf, sumPesos } from '#core';
+import {
+  metresBetween,
+  philippineDay,
+  Refusal,
+  roundTo,
+  sumOf,
+  sumPesos,
+  tollTotalOf,
+} from '#core';
 import { haveSameTolls, isTollFree } from './compare.js';
 import { findLegs } from './legs.js';
 import { mainRoadsOf } from './mainRoads.js';
@@ -49,7 +57,7 @@ function describeRoute(driven, plan) {
     direction: plan[at].direction,
     distanceKm: roundTo(leg.km, 2),
     durationMin: Math.max(1, Math.round(leg.minutes)),
-    tollTotal: sumPesos(leg.crossings.map(({ fare }) => fare ?? 0)),
+    tollTotal: tollTotalOf(leg.crossings),
     mainRoads: mainRoadsOf([leg]),
   }));
   const crossings = driven.flatMap((leg, at) =>
