@@ -6,6 +6,8 @@ const CORNER_PER_DETOUR = 0.5;
 const LONGEST_ZIGZAG_M = 80;
 const ZIGZAG_PER_REVERSAL = 0.35;
 const MOST_ZIGZAG_PER_VARIANCE = 3;
+/** No car goes out and back this fast: it is one wild position. */
+const WILD_DETOUR_M_PER_S = 45;
 
 const STRAIGHT = { extraM: 0, asideM: 0 };
 
@@ -34,6 +36,8 @@ export function bendAt({ earlier, before, tip }, fix, { inM, outM }) {
   if (detourM <= 0) return STRAIGHT;
   const meanM = (inM + outM) / 2;
   const asideM = Math.sqrt((detourM * inM * outM) / meanM);
+  if (detourM > (WILD_DETOUR_M_PER_S * outMs) / 1000)
+    return { extraM: -Math.min(inM, detourM), asideM };
   const reversal =
     earlier && outM < LONGEST_ZIGZAG_M
       ? -turnAt(earlier, before, tip) * turnAt(before, tip, fix)

@@ -5,15 +5,16 @@ import { extraOf, joinRuns, NO_RUN, runBetween } from './runs.js';
 // - `t` and `speed`, of the latest fix;
 // - `toTip`, the run from the car's last settled place to the track's tip, and `pastTip`, the run since;
 // - `history`: `roughM` is how far the track has lately strayed from a straight course. Speeds have run
-//   `leadM` ahead of positions over `comparedM`, and `countedM` of that is in the track's distance.
+//   `leadM` ahead of positions over `comparedM`, and have added `countedM` to the track's distance.
 
 const HARD_BRAKING_M_PER_S2 = 5;
 const ROUGHNESS_KEPT = 0.95;
+const MOST_SAY = 0.3;
 
 const NO_HISTORY = { roughM: 0, leadM: 0, comparedM: 0, countedM: 0 };
 
 /** Errors of position largely cancel out, so a greater lead means that the speeds are wrong. */
-const mostLeadM = (comparedM) => 200 + 5 * Math.sqrt(comparedM);
+const mostLeadM = (comparedM) => 100 + 5 * Math.sqrt(comparedM);
 
 /** A fix with no speed has no gauge. */
 export const startGauge = (fix, toTip = NO_RUN) =>
@@ -61,10 +62,13 @@ export function settleStep(gauge, lineM, bend) {
   const roughM = Math.max(ROUGHNESS_KEPT * history.roughM, bend.asideM);
   // If the speeds say that the car stood still, the phone does not know them.
   const bySpeed = toTip?.drivenM + toTip?.creptM > 0 ? extraOf(toTip, lineM, roughM) : null;
-  const leadM = history.leadM + (bySpeed === null ? 0 : bySpeed - bend.extraM);
-  const comparedM = history.comparedM + (bySpeed === null ? 0 : lineM);
+  const gainM = bySpeed === null ? 0 : bySpeed - bend.extraM;
+  // One wild position must not discredit the speeds, so each step has only so much say.
+  const stepM = bySpeed === null ? 0 : Math.min(lineM, lineM + bySpeed);
+  const leadM = history.leadM + Math.sign(gainM) * Math.min(Math.abs(gainM), MOST_SAY * stepM);
+  const comparedM = history.comparedM + stepM;
   // Once speeds prove wrong, what they have added is taken back.
-  const dueM = Math.abs(leadM) <= mostLeadM(comparedM) ? leadM : 0;
+  const dueM = Math.abs(leadM) <= mostLeadM(comparedM) ? history.countedM + gainM : 0;
   const extraM = Math.max(-lineM, bend.extraM + dueM - history.countedM);
   const countedM = history.countedM + extraM - bend.extraM;
   return {

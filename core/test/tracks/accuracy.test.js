@@ -51,6 +51,13 @@ test('a drive whose fixes come last first, singly or in batches, is within 2%', 
   }
 });
 
+test('positions that leap 70 m aside, as among towers, add nothing when speeds are known', () => {
+  const fixes = simulateDrive(streetsOf(1000), { speedKmh: 35 }).map((fix, index) =>
+    index % 50 === 25 ? { ...fix, lat: fix.lat + 0.00045, lng: fix.lng + 0.00045 } : fix,
+  );
+  assertWithin(2, kmOf(fixes), 10);
+});
+
 const FAULTY_SPEEDS = {
   'always 0': () => 0,
   'always −1': () => -1,
