@@ -14,9 +14,11 @@ export const energyLines = (distanceKm, rates) =>
 /** The known fares. A crossing whose `fare` is null adds nothing and leaves the total incomplete. */
 export const tollTotalOf = (crossings) => sumPesos(crossings.map(({ fare }) => fare ?? 0));
 
+export const hasUnknownFare = (crossings) => crossings.some(({ fare }) => fare == null);
+
 export const tollSumOf = (crossings) => ({
   tollTotal: tollTotalOf(crossings),
-  lacksFare: crossings.some(({ fare }) => fare == null),
+  lacksFare: hasUnknownFare(crossings),
 });
 
 /** The sums of the lines that a screen shows. `fuelCost` is null, never zero, when no line has a cost. */

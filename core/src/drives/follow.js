@@ -1,8 +1,8 @@
 import { remembered } from '../basics/remember.js';
 import { tollSumOf } from '../costs/trip.js';
 import { createCrossingReader } from '../tolls/index.js';
-import { countUpTo } from '../tracks/accept.js';
 import { createOdometer } from '../tracks/distance.js';
+import { countUpTo } from '../tracks/search.js';
 import { createSketch } from '../tracks/sketch.js';
 
 const sumOnce = remembered(tollSumOf);

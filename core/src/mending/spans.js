@@ -1,3 +1,5 @@
+import { countUpTo, countWhile } from '../tracks/search.js';
+
 /** A span is `{ from, to }` in epoch ms, both ends included. */
 export const spanOf = ({ startAt, endAt }) => ({
   from: Date.parse(startAt),
@@ -32,21 +34,10 @@ export function runsOf(items, continues) {
 
 export const spanOfTrack = (points) => ({ from: points[0].t, to: points.at(-1).t });
 
-function countWhile(points, isEarly) {
-  let low = 0;
-  let high = points.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (isEarly(points[middle].t)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 /** The indexes of the first and last point in a span. With no point there, `last` is the smaller. */
 export const indexesWithin = (points, { from, to }) => ({
   first: countWhile(points, (t) => t < from),
-  last: countWhile(points, (t) => t <= to) - 1,
+  last: countUpTo(points, to) - 1,
 });
 
 export function indexNearest(points, time) {

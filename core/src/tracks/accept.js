@@ -3,6 +3,7 @@ import { SHORTEST_STEP_M } from './distance.js';
 import { isDrift, lastPlaces, samePlace } from './drift.js';
 import { firstPoint, passedBy, stepFromDrift, stepFromPlace, stepFromStart } from './measure.js';
 import { canReach, isUsableFix } from './plausible.js';
+import { countUpTo } from './search.js';
 
 const KEEP_AFTER_MS = 5000;
 const JUMP_BELIEVED_AFTER_MS = 15_000;
@@ -11,19 +12,6 @@ const byTime = (a, b) => a.t - b.t;
 const areApart = (a, b) => b.t - a.t >= KEEP_AFTER_MS || metresBetween(a, b) >= SHORTEST_STEP_M;
 const resuming = (fix) => ({ ...firstPoint(fix), resumed: true });
 const spansBreak = (breaks, from, to) => breaks.some((t) => from.t < t && t <= to.t);
-
-/** How many points come no later than `t`. */
-export function countUpTo(points, t) {
-  let low = 0;
-  let high = points.length;
-  if (high === 0 || points[high - 1].t <= t) return high;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (points[middle].t <= t) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
 
 /** A late fix is news only if the track cannot have seen it and thinned it out. */
 function isNews(points, fix) {
@@ -99,9 +87,9 @@ const asFixes = (taken, last, { accuracy, resumedAt }) =>
 
 const samePoint = (a, b) => a && b && a.t === b.t && samePlace(a, b);
 
-/** Fits in `news` that begins before the track's end. Once the two tracks meet again, the old one stands. */
-function insert(points, news, resumedAt) {
-  const taken = points.splice(countUpTo(points, news[0].t));
+/** Fits in `news` after the first `kept` points. Once the two tracks meet again, the old one stands. */
+function insert(points, kept, news, resumedAt) {
+  const taken = points.splice(kept);
   const later = asFixes(taken, points.at(-1), { accuracy: news[0].accuracy, resumedAt });
   const breaks = resumedAt.concat(later.filter(({ afterBreak }) => afterBreak).map(({ t }) => t));
   for (const fix of later.concat(news).sort(byTime)) {
@@ -124,7 +112,7 @@ export function extendTrack(points, fixes, resumedAt = []) {
   if (news.length === 0) return points.length;
   const [start] = points;
   const kept = countUpTo(points, news[0].t);
-  if (kept < points.length) insert(points, news, resumedAt);
+  if (kept < points.length) insert(points, kept, news, resumedAt);
   else for (const fix of news) append(points, fix, resumedAt);
   return points[0] === start ? Math.max(0, kept - 1) : 0;
 }

@@ -1,6 +1,7 @@
 import { METRES_PER_DEGREE, metresBetween, RADIANS_PER_DEGREE } from '../basics/geo.js';
 
 const WANDER_SECONDS = 30;
+const SPEED_ERROR_M_PER_S = 0.3;
 const CRAWL_KMH = 3;
 const CRAWL_METRES = 150;
 const STOP_SECONDS = 90;
@@ -50,13 +51,13 @@ function walkerOf(path) {
 
 /**
  * The raw fixes of a drive along `path`. `errorM` and `jitterM` are standard deviations on each
- * axis; with both 0 the fixes lie on the path. `speedError` is that of the speed, in m/s. Stops and
+ * axis; with both 0 the fixes lie on the path. Speeds have noise unless `errorM` is 0. Stops and
  * crawls fall at random places.
  */
 export function simulateDrive(path, options = {}) {
   const { seed = 1, errorM = 5, jitterM = 2, everySeconds = 1, speedKmh = 80 } = options;
   const { stops = 2, crawls = 1, startAt = Date.parse('2026-12-01T01:00:00Z') } = options;
-  const { speedError = errorM && 0.3 } = options;
+  const speedError = errorM && SPEED_ERROR_M_PER_S;
   const [random, speedRandom] = [seed, ~seed].map(seededRandom);
   const { length, placeAt } = walkerOf(path);
   const somewhere = (count) => Array.from({ length: count }, () => random() * length);

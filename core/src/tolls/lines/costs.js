@@ -1,3 +1,5 @@
+import { WANDER_MS } from '../../tracks/receiver.js';
+
 // What speaks against an account of a track, as the negative logarithm of its likelihood.
 
 export const COST = {
@@ -22,7 +24,6 @@ export const WANDER = 15 * 15;
 const LEAST_WANDER = 8 * 8;
 const JITTER = 4 * 4;
 const FAR = 30 * 30;
-const WANDER_MS = 30_000;
 /** Round a bend any error fits, which would otherwise favour the account with the most bends. */
 const BEND_COST = 0.8;
 const USUAL_STEP_M = 60;

@@ -1,4 +1,4 @@
-import { placeNames } from '@fueltoll/core';
+import { hasUnknownFare, placeNames } from '@fueltoll/core';
 import { count, day, duration, km, number, pesos, shortPesos } from '../format';
 import costs from './costs';
 
@@ -121,7 +121,7 @@ export default {
     missing: ({ energy, route }) =>
       `Leaves out ${[
         energy.some(({ cost }) => cost == null) && 'fuel',
-        route.crossings.some(({ fare }) => fare == null) && 'an unknown toll',
+        hasUnknownFare(route.crossings) && 'an unknown toll',
         route.hasFerry && 'the ferry',
       ]
         .filter(Boolean)
@@ -160,7 +160,7 @@ export default {
       `${direction === 'back' ? 'Back' : 'Out'}: ${placeNames(from).name} to ${placeNames(to).name}`,
     legTolls: ({ crossings, tollTotal }) => {
       if (crossings.length === 0) return 'No tolls';
-      const unknown = crossings.some(({ fare }) => fare == null);
+      const unknown = hasUnknownFare(crossings);
       return unknown ? 'Tolls incomplete' : `${shortPesos(tollTotal)} tolls`;
     },
   },

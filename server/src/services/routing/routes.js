@@ -1,4 +1,5 @@
 import {
+  hasUnknownFare,
   metresBetween,
   philippineDay,
   Refusal,
@@ -78,7 +79,7 @@ function describeRoute(driven, plan) {
       sumOf(driven, ({ ferryKm }) => ferryKm),
       2,
     ),
-    incomplete: crossings.some(({ fare }) => fare === null),
+    incomplete: hasUnknownFare(crossings),
     legs,
   };
 }
